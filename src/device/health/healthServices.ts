@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function healthServices() {
+  return {} as Pick<Services, 'healthStore' | 'pedometer'>;
+}

@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function inboxServices() {
+  return {} as Pick<Services, 'fileInbox'>;
+}

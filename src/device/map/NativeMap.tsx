@@ -1,0 +1,5 @@
+import type { MapViewProps } from '../../services/mapView';
+
+export function NativeMap(_props: MapViewProps) {
+  return null;
+}

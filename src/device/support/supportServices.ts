@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function supportServices() {
+  return {} as Pick<Services, 'mailer' | 'clipboard'>;
+}

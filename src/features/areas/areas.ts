@@ -1,0 +1,3 @@
+export function createAreas(_deps: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function AreaSettings() {
+  return null;
+}

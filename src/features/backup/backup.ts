@@ -1,0 +1,3 @@
+export function createBackup(_deps: object) {
+  return {};
+}

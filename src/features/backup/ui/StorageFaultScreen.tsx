@@ -1,0 +1,3 @@
+export function StorageFaultScreen(_props: { error: unknown }) {
+  return null;
+}

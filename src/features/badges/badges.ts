@@ -1,0 +1,3 @@
+export function createBadges(_deps: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Walk } from '../../walks/walk';
+
+export function EarnedBadges(_props: { walk: Walk }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createDiscoveries(_deps: object) {
+  return {};
+}

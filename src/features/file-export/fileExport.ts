@@ -1,0 +1,3 @@
+export function createFileExport(_deps: object) {
+  return {};
+}

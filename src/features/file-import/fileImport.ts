@@ -1,0 +1,3 @@
+export function createFileImport(_deps: object) {
+  return {};
+}

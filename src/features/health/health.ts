@@ -1,0 +1,3 @@
+export function createHealth(_deps: object) {
+  return {};
+}

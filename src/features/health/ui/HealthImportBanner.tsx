@@ -1,0 +1,3 @@
+export function HealthImportBanner() {
+  return null;
+}

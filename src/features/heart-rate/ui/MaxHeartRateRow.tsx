@@ -1,0 +1,3 @@
+export function MaxHeartRateRow() {
+  return null;
+}

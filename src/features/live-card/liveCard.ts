@@ -1,0 +1,3 @@
+export function connectLiveCard(_deps: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createMedia(_deps: object) {
+  return {};
+}

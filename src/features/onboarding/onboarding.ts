@@ -1,0 +1,3 @@
+export function createOnboarding(_deps: object) {
+  return {};
+}

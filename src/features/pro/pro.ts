@@ -1,0 +1,3 @@
+export function createPro(_deps: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createRecaps(_deps: object) {
+  return {};
+}

@@ -1,0 +1,39 @@
+import type { Fix, TimeRange } from '../../geo/route';
+import type { WalkSource } from '../walks/walk';
+
+export interface ActiveWalk {
+  id: string;
+  state: 'recording' | 'paused';
+  source: WalkSource;
+  startedAt: number;
+  /** The stretches that a pause has ended. */
+  stretches: readonly TimeRange[];
+  /** When the running stretch began. Null while paused. */
+  resumedAt: number | null;
+  distanceM: number;
+  newGroundM: number;
+  newCells: number;
+  /** Grows in place, so that a fix costs the same in the eighth hour as in the first. */
+  lines: readonly (readonly Fix[])[];
+  /** When the walker stopped moving, once that was long enough ago to offer ending there. */
+  stoppedAt: number | null;
+  /** Fixes are waiting in memory because the disk refused them. */
+  storageFull: boolean;
+}
+
+export function durationS(walk: ActiveWalk, now: number): number {
+  const endedMs = walk.stretches.reduce(
+    (sum, { startedAt, endedAt }) => sum + endedAt - startedAt,
+    0,
+  );
+  return Math.floor((endedMs + Math.max(0, now - (walk.resumedAt ?? now))) / 1000);
+}
+
+/** `no-signal` lasted long enough that bad GPS is the likelier reason, so it may be saved. */
+export function shortness(walk: {
+  distanceM: number;
+  durationS: number;
+}): 'too-short' | 'no-signal' | null {
+  if (walk.durationS >= 60 && walk.distanceM >= 50) return null;
+  return walk.durationS > 300 ? 'no-signal' : 'too-short';
+}

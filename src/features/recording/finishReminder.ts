@@ -1,0 +1,3 @@
+export function connectFinishReminder(_deps: object) {
+  return {};
+}

@@ -1,0 +1,47 @@
+import type { Database } from '../../db/database';
+import { readMark, writeMark } from '../../db/marks';
+import { EVERY_TOPIC, type Changes } from '../../live/changes';
+import type { Files } from '../../services/files';
+import type { Sql } from '../../services/sql';
+import type { Clock } from '../../services/system';
+
+interface Deps {
+  db: Database;
+  files: Files;
+  clock: Clock;
+  changes: Changes;
+}
+
+interface Participant {
+  /** Ends work that would otherwise write after the tables are emptied. */
+  stop?: () => unknown;
+  /** Drops what is held outside SQLite and the app's folders. */
+  forget?: () => unknown;
+}
+
+export type Eraser = ReturnType<typeof createEraser>;
+
+/** "Delete all data". It empties every table that exists, so a new table can't be left out. */
+export function createEraser({ db, files, clock, changes }: Deps) {
+  const participants: Participant[] = [];
+  return {
+    register: (participant: Participant) => void participants.push(participant),
+    erasedAt: (sql: Sql = db) => readMark<number>(sql, 'erasedAt'),
+    async eraseAll() {
+      for (const { stop } of participants) await stop?.();
+      await db.transaction(async (tx) => {
+        const tables = await tx.all<{ name: string }>(
+          `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
+        );
+        for (const { name } of tables) await tx.exec(`DELETE FROM "${name}"`);
+        await writeMark(tx, 'erasedAt', clock.now());
+      });
+      for (const { forget } of participants) await forget?.();
+      changes.emit(EVERY_TOPIC);
+      await files.clear('kept');
+      await files.clear('cache');
+      // Deleted rows stay readable in the file and its journal until they are rewritten.
+      await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+    },
+  };
+}

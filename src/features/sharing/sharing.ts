@@ -1,0 +1,3 @@
+export function createSharing(_deps: object) {
+  return {};
+}

@@ -1,0 +1,46 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fontFiles } from '../../../design/fonts';
+import { OverlayHost } from '../../../design/OverlayHost';
+import { useColors } from '../../../design/theme';
+import { useFeatures, useLive, useStored } from '../../../useFeatures';
+import { StorageFaultScreen } from '../../backup/ui/StorageFaultScreen';
+import { IncomingFiles } from '../../file-import/ui/IncomingFiles';
+import { WatchPrompts } from '../../watch/ui/WatchPrompts';
+
+function Screens() {
+  const { db, settings } = useFeatures();
+  const { onboarded } = useLive(settings);
+  const backgroundColor = useColors().background;
+  const storage = useStored({
+    key: ['storage'],
+    topics: [],
+    read: () => db.ready.then(() => true),
+  });
+  if (storage.isError) return <StorageFaultScreen error={storage.error} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <IncomingFiles />
+      {onboarded && <WatchPrompts />}
+    </>
+  );
+}
+
+export function RootLayout() {
+  const { Frame } = useFeatures();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
+      <StatusBar style="auto" />
+      {(fontsLoaded || fontError) && (
+        <Frame>
+          <Screens />
+          <OverlayHost />
+        </Frame>
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function createSpots(_deps: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function PinSpotButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StepsChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createStreets(_deps: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createSupport(_deps: object) {
+  return {};
+}

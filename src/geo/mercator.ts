@@ -1,0 +1,23 @@
+import { lonSpan, type Bounds } from './coordinates';
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS = Math.PI / 180;
+export const MAX_LAT = 85.051128779806;
+export const TILE_POINTS = 256;
+
+// Web Mercator on the unit square: x grows east and y south.
+export const lonToX = (lon: number) => (lon + 180) / 360;
+export const xToLon = (x: number) => x * 360 - 180;
+export const yToLat = (y: number) => Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS;
+
+export function latToY(lat: number): number {
+  const sin = Math.sin((lat > MAX_LAT ? MAX_LAT : lat < -MAX_LAT ? -MAX_LAT : lat) * RADIANS);
+  return 0.5 - Math.atanh(sin) / (2 * Math.PI);
+}
+
+/** The zoom at which a box just fits a frame measured in points. Infinite for a single point. */
+export function zoomToFit(bounds: Bounds, width: number, height: number): number {
+  const across = width / (lonSpan(bounds) / 360);
+  const down = height / (latToY(bounds.south) - latToY(bounds.north));
+  return Math.log2(Math.min(across, down) / TILE_POINTS);
+}
