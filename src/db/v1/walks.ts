@@ -1,1 +1,52 @@
-export const walks = ``;
+export const walks = `
+  CREATE TABLE walks (
+    id TEXT PRIMARY KEY,
+    source TEXT NOT NULL,
+    title TEXT,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL,
+    utcOffsetMin INTEGER NOT NULL,
+    localDate TEXT NOT NULL,
+    distanceM REAL NOT NULL,
+    durationS INTEGER NOT NULL,
+    steps INTEGER NOT NULL,
+    newGroundM REAL NOT NULL,
+    newCells INTEGER NOT NULL,
+    vehicleM REAL NOT NULL,
+    countVehicle INTEGER NOT NULL,
+    regionKey TEXT,
+    weatherId TEXT,
+    healthSampleId TEXT,
+    importId TEXT,
+    avgHr INTEGER,
+    filterVersion INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    cuts TEXT NOT NULL,
+    zoneSeconds TEXT NOT NULL,
+    bounds TEXT NOT NULL,
+    thumbnail TEXT NOT NULL
+  );
+  CREATE INDEX walksByStart ON walks (startedAt, id);
+  CREATE INDEX walksByDate ON walks (localDate, startedAt, distanceM, durationS, newGroundM);
+  CREATE INDEX walksByLength ON walks (endedAt - startedAt);
+  CREATE INDEX walksByImport ON walks (importId, startedAt, id) WHERE importId IS NOT NULL;
+
+  CREATE TABLE routes (walkId TEXT PRIMARY KEY, origin TEXT NOT NULL, packed BLOB NOT NULL);
+
+  -- What was said about a walk, which may arrive before its route or outlive it.
+  CREATE TABLE walkNotes (
+    walkId TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    value TEXT NOT NULL,
+    PRIMARY KEY (walkId, kind)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE activeFixes (
+    t INTEGER PRIMARY KEY,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    accuracyM REAL,
+    altitudeM REAL
+  );
+`;
