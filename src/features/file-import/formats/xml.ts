@@ -1,0 +1,93 @@
+import { SaxesParser } from 'saxes';
+import { formatBytes, LIMITS } from '../limits';
+import type { Chunks } from './chunks';
+import { damaged, truncated, Unreadable } from './unreadable';
+import { BadValue } from './values';
+
+/** Names come without their prefix, since files bind and misbind namespaces in every way. */
+export interface XmlFormat {
+  open(name: string, attributes: Record<string, string>, parent: string): void;
+  close(name: string, text: string, parent: string): void;
+}
+
+/** Faults that cost no data. Apple's own export has the first two. */
+const HARMLESS = /^(duplicate attribute|disallowed character\.|text data outside of root)/;
+
+export const notUtf8 = (encoding = 'UTF-8') =>
+  new Unreadable(
+    /^utf-?8$/i.test(encoding)
+      ? 'The file’s text is not valid UTF-8. Save it as UTF-8 and try again.'
+      : `The file’s text is encoded as ${encoding}. Save it as UTF-8 and try again.`,
+  );
+
+/**
+ * Streams a document to the format that its root element calls for. saxes knows only XML's five
+ * built-in entities and reads no DTD, so nothing is ever expanded or fetched.
+ */
+export async function readXml(
+  next: Chunks,
+  formatFor: (root: string) => XmlFormat,
+  afterChunk: () => Promise<void>,
+): Promise<void> {
+  const parser = new SaxesParser({ xmlns: false, position: false });
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parents: string[] = [];
+  let format: XmlFormat | undefined;
+  let current = '';
+  let text = '';
+  let sinceTag = 0;
+
+  parser.on('opentag', (tag) => {
+    const name = tag.name.slice(tag.name.indexOf(':') + 1);
+    if (parents.push(current) > LIMITS.xmlDepth)
+      throw new Unreadable(`The file’s XML nests deeper than the limit of ${LIMITS.xmlDepth}.`);
+    (format ??= formatFor(name)).open(name, tag.attributes, current);
+    current = name;
+    text = '';
+    sinceTag = 0;
+  });
+  parser.on('closetag', () => {
+    const name = current;
+    current = parents.pop()!;
+    format!.close(name, text, current);
+    text = '';
+  });
+  parser.on('text', (more) => void (text += more));
+  parser.on('cdata', (more) => void (text += more));
+  parser.on('error', ({ message }) => {
+    if (HARMLESS.test(message)) return;
+    if (/entity/.test(message))
+      throw new Unreadable(
+        `Line ${parser.line} has a bare “&” or a custom XML entity, which is never expanded.`,
+      );
+    throw damaged(`line ${parser.line} is not valid XML (${message.slice(0, -1).slice(0, 80)})`);
+  });
+
+  const head = await next();
+  let started = false;
+  for (let chunk = head; chunk; chunk = await next()) {
+    let decoded: string;
+    try {
+      decoded = decoder.decode(chunk, { stream: true });
+    } catch {
+      const declaration = String.fromCharCode(...head!.subarray(0, 200));
+      throw notUtf8(/encoding=["']([\w-]+)/.exec(declaration)?.[1]);
+    }
+    // Strava puts spaces before the declaration, which XML forbids.
+    if (!started) decoded = decoded.trimStart();
+    started ||= decoded !== '';
+    if ((sinceTag += chunk.length) > LIMITS.xmlTextLength)
+      throw new Unreadable(
+        `A text in the file is longer than the limit of ${formatBytes(LIMITS.xmlTextLength)}.`,
+      );
+    try {
+      parser.write(decoded);
+    } catch (error) {
+      throw error instanceof BadValue
+        ? new Unreadable(`On line ${parser.line}, ${error.message}.`)
+        : error;
+    }
+    await afterChunk();
+  }
+  if (!format || parents.length > 0) throw truncated();
+}
