@@ -1,1 +1,8 @@
-export type BundledData = object;
+import type { FileSource } from './files';
+
+export type BundledFile = 'towns' | 'places';
+
+/** The read-only files in assets/data. */
+export interface BundledData {
+  open(file: BundledFile): Promise<FileSource>;
+}

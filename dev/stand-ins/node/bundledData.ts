@@ -1,5 +1,7 @@
-import type { Services } from '../../../src/services/services';
+import { join } from 'node:path';
+import type { BundledData } from '../../../src/services/bundledData';
+import { fileAt } from './files';
 
-export function nodeBundledData(_world: object) {
-  return {} as NonNullable<Services['bundledData']>;
+export function nodeBundledData(_world?: object): BundledData {
+  return { open: (file) => fileAt(join(__dirname, `../../../assets/data/${file}.db`)) };
 }

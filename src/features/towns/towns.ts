@@ -1,5 +1,8 @@
+import { first, type Database } from '../../db/database';
 import type { LatLon } from '../../geo/coordinates';
+import type { BundledData } from '../../services/bundledData';
 import type { Sql } from '../../services/sql';
+import { createGazetteer } from './gazetteer';
 
 export interface Region {
   key: string;
@@ -26,6 +29,31 @@ export interface Towns {
   get(key: string, sql?: Sql): Promise<Region | null>;
 }
 
-export function createTowns(_deps: object) {
-  return {} as Towns;
+interface Deps {
+  db: Database;
+  bundledData: BundledData;
+}
+
+const COLUMNS = [
+  'key',
+  'name',
+  'countryCode',
+  'centerLat',
+  'centerLon',
+  'radiusM',
+  'cellCount',
+  'timeZone',
+] as const satisfies (keyof Region)[];
+
+export function createTowns({ db, bundledData }: Deps): Towns {
+  return {
+    at: createGazetteer(bundledData),
+    async remember(sql, region) {
+      await sql.run(
+        `INSERT OR IGNORE INTO regions (${COLUMNS.join()}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+        COLUMNS.map((column) => region[column]),
+      );
+    },
+    get: (key, sql = db) => first<Region>(sql, 'SELECT * FROM regions WHERE key = ?', [key]),
+  };
 }
