@@ -26,12 +26,14 @@ export function OverlayHost() {
           style={[StyleSheet.absoluteFill, styles.stage, { paddingTop: insets.top + space.xl }]}
         >
           <Appear inPlace style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
-            <Pressable
-              role="button"
-              aria-label="Close"
-              onPress={sheet.dismiss}
-              style={styles.fill}
-            />
+            {!sheet.form && (
+              <Pressable
+                role="button"
+                aria-label="Close"
+                onPress={sheet.dismiss}
+                style={styles.fill}
+              />
+            )}
           </Appear>
           <Appear
             style={[

@@ -10,6 +10,7 @@ const TOAST_MS = 4500;
 export const openSheet = createLive<{
   title: string;
   content: ReactNode;
+  form: boolean;
   dismiss: () => void;
 } | null>(null);
 export const openToast = createLive<{ message: string; tone: 'accent' | 'danger' } | null>(null);
@@ -18,6 +19,8 @@ export const openToast = createLive<{ message: string; tone: 'accent' | 'danger'
 export function showSheet<T = void>(
   title: string,
   render: (close: (result: T | null) => void) => ReactNode,
+  /** A form holds typed text, so a stray tap beside it doesn't dismiss it. It needs a Cancel. */
+  { form = false } = {},
 ): Promise<T | null> {
   openSheet.get()?.dismiss();
   return new Promise((resolve) => {
@@ -25,7 +28,7 @@ export function showSheet<T = void>(
       if (openSheet.get() === sheet) openSheet.set(null);
       resolve(result);
     };
-    const sheet = { title, content: render(close), dismiss: () => close(null) };
+    const sheet = { title, form, content: render(close), dismiss: () => close(null) };
     openSheet.set(sheet);
   });
 }

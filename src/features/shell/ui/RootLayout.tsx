@@ -8,6 +8,7 @@ import { useColors } from '../../../design/theme';
 import { useFeatures, useLive, useStored } from '../../../useFeatures';
 import { StorageFaultScreen } from '../../backup/ui/StorageFaultScreen';
 import { IncomingFiles } from '../../file-import/ui/IncomingFiles';
+import { FollowActiveWalk } from '../../recording/ui/FollowActiveWalk';
 import { WatchPrompts } from '../../watch/ui/WatchPrompts';
 
 function Screens() {
@@ -23,6 +24,7 @@ function Screens() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <FollowActiveWalk />
       <IncomingFiles />
       {onboarded && <WatchPrompts />}
     </>

@@ -1,0 +1,1 @@
+export { ActiveWalkScreen as default } from '../features/recording/ui/ActiveWalkScreen';

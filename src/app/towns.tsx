@@ -1,0 +1,1 @@
+export { TownsScreen as default } from '../features/fog/ui/TownsScreen';
