@@ -1,0 +1,60 @@
+import type { Camera, EdgePadding, Region } from 'react-native-maps';
+import { wrapLon, type Viewport } from '../../geo/coordinates';
+import { latToY, TILE_POINTS, yToLat } from '../../geo/mercator';
+import type { MapCamera } from '../../services/mapView';
+
+export type Provider = 'google' | 'apple';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const SMALLEST_UNPADDED_HEIGHT = 40;
+
+const worldPoints = (zoom: number) => TILE_POINTS * 2 ** zoom;
+const degreesAcross = (zoom: number, width: number) => (360 * width) / worldPoints(zoom);
+
+/** Padding lifts the map's credit, but also moves its centre, unless the top has as much. */
+export function paddingFor(bottomInset: number, { height }: Size): EdgePadding {
+  const inset = Math.max(0, Math.min(bottomInset, (height - SMALLEST_UNPADDED_HEIGHT) / 2));
+  return { top: inset, bottom: inset, left: 0, right: 0 };
+}
+
+export function googleCamera({ lat, lon, zoom }: MapCamera): Camera {
+  return { center: { latitude: lat, longitude: lon }, zoom, heading: 0, pitch: 0 };
+}
+
+/** Apple Maps has no zoom. It fits a region, and a flat one fits by its width alone. */
+export function appleRegion({ lat, lon, zoom }: MapCamera, { width }: Size): Region {
+  const longitudeDelta = Math.min(360, degreesAcross(zoom, width));
+  return { latitude: lat, longitude: lon, longitudeDelta, latitudeDelta: longitudeDelta / 1000 };
+}
+
+export function cameraOf(region: Region, { width }: Size, provider: Provider): MapCamera {
+  const { latitude, latitudeDelta, longitudeDelta } = region;
+  // Android's span is negative across ±180°.
+  const across = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+  // Google gives the mean of the edges' latitudes, which lies nearer the equator than the middle.
+  const middleY = (latToY(latitude - latitudeDelta / 2) + latToY(latitude + latitudeDelta / 2)) / 2;
+  return {
+    lat: provider === 'google' ? yToLat(middleY) : latitude,
+    lon: wrapLon(region.longitude),
+    zoom: Math.log2(degreesAcross(0, width) / across),
+  };
+}
+
+/** All that the view shows. The library's own region leaves out what lies under the padding. */
+export function viewportOf({ lat, lon, zoom }: MapCamera, { width, height }: Size): Viewport {
+  const halfAcross = degreesAcross(zoom, width) / 2;
+  const halfDown = height / 2 / worldPoints(zoom);
+  return {
+    zoom,
+    bounds: {
+      north: yToLat(Math.max(0, latToY(lat) - halfDown)),
+      south: yToLat(Math.min(1, latToY(lat) + halfDown)),
+      west: halfAcross >= 180 ? -180 : wrapLon(lon - halfAcross),
+      east: halfAcross >= 180 ? 180 : wrapLon(lon + halfAcross),
+    },
+  };
+}
