@@ -1,0 +1,37 @@
+import { wrapLon, type LatLon } from '../../../src/geo/coordinates';
+import { EARTH_RADIUS_M, RADIANS } from '../../../src/geo/mercator';
+
+export type Path = readonly LatLon[];
+
+/** How far `to` lies east and north of `from`, on a plane: good within a town. */
+export function offsetM(from: LatLon, to: LatLon): [eastM: number, northM: number] {
+  const degreeM = EARTH_RADIUS_M * RADIANS;
+  return [
+    wrapLon(to.lon - from.lon) * degreeM * Math.cos(from.lat * RADIANS),
+    (to.lat - from.lat) * degreeM,
+  ];
+}
+
+export const gapM = (from: LatLon, to: LatLon) => Math.hypot(...offsetM(from, to));
+
+export function lengthOf(path: Path): number {
+  return path.reduce((sum, point, i) => sum + gapM(path[i - 1] ?? point, point), 0);
+}
+
+export function between(from: LatLon, to: LatLon, share: number): LatLon {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: wrapLon(from.lon + wrapLon(to.lon - from.lon) * share),
+  };
+}
+
+/** The path's first metres, or all of it if it is shorter. */
+export function cutAt(path: Path, lengthM: number): LatLon[] {
+  let leftM = lengthM;
+  for (let i = 1; i < path.length; i++) {
+    const legM = gapM(path[i - 1]!, path[i]!);
+    if (legM > leftM) return [...path.slice(0, i), between(path[i - 1]!, path[i]!, leftM / legM)];
+    leftM -= legM;
+  }
+  return [...path];
+}
