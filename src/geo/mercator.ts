@@ -1,4 +1,4 @@
-import { lonSpan, type Bounds } from './coordinates';
+import { lonSpan, wrapLon, type Bounds, type LatLon, type Viewport } from './coordinates';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS = Math.PI / 180;
@@ -20,4 +20,24 @@ export function zoomToFit(bounds: Bounds, width: number, height: number): number
   const across = width / (lonSpan(bounds) / 360);
   const down = height / (latToY(bounds.south) - latToY(bounds.north));
   return Math.log2(Math.min(across, down) / TILE_POINTS);
+}
+
+/** What a camera sees in a frame measured in points. */
+export function viewportOf(
+  { lat, lon, zoom }: LatLon & { zoom: number },
+  { width, height }: { width: number; height: number },
+): Viewport {
+  const world = TILE_POINTS * 2 ** zoom;
+  const [across, down] = [width / 2 / world, height / 2 / world];
+  const side = (sign: number) =>
+    across >= 0.5 ? sign * 180 : wrapLon(xToLon(lonToX(lon) + sign * across));
+  return {
+    zoom,
+    bounds: {
+      west: side(-1),
+      east: side(1),
+      south: yToLat(latToY(lat) + down),
+      north: yToLat(latToY(lat) - down),
+    },
+  };
 }

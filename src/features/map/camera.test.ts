@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { boundsOf, wrapLon } from '../../geo/coordinates';
-import { latToY } from '../../geo/mercator';
-import { cameraFor, viewportOf } from './camera';
+import { latToY, viewportOf } from '../../geo/mercator';
+import { cameraFor } from './camera';
 
 const frame = { width: 320, height: 568, top: 60, bottom: 240 };
 

@@ -1,5 +1,5 @@
-import { centreOf, wrapLon, type Bounds, type LatLon, type Viewport } from '../../geo/coordinates';
-import { latToY, lonToX, TILE_POINTS, xToLon, yToLat, zoomToFit } from '../../geo/mercator';
+import { centreOf, wrapLon, type Bounds, type LatLon } from '../../geo/coordinates';
+import { latToY, TILE_POINTS, yToLat, zoomToFit } from '../../geo/mercator';
 import type { MapCamera } from '../../services/mapView';
 
 const CLOSEST_FIT_ZOOM = 17;
@@ -31,22 +31,6 @@ export function cameraFor(sight: Sight, { width, height, top, bottom }: Frame): 
           ),
         };
   return { lat: yToLat(y + (bottom - top) / 2 / (TILE_POINTS * 2 ** zoom)), lon, zoom };
-}
-
-export function viewportOf({ lat, lon, zoom }: MapCamera, { width, height }: Frame): Viewport {
-  const world = TILE_POINTS * 2 ** zoom;
-  const [across, down] = [width / 2 / world, height / 2 / world];
-  const side = (sign: number) =>
-    across >= 0.5 ? sign * 180 : wrapLon(xToLon(lonToX(lon) + sign * across));
-  return {
-    zoom,
-    bounds: {
-      west: side(-1),
-      east: side(1),
-      south: yToLat(latToY(lat) + down),
-      north: yToLat(latToY(lat) - down),
-    },
-  };
 }
 
 /** How far apart two places are on screen. */

@@ -2,9 +2,10 @@ import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { fogBandColor } from '../../../design/palette';
 import { useColors, useScheme } from '../../../design/theme';
+import { viewportOf } from '../../../geo/mercator';
 import type { MapHandle, MapViewProps } from '../../../services/mapView';
 import { useFeatures } from '../../../useFeatures';
-import { cameraFor, viewportOf, type Frame, type Sight } from '../camera';
+import { cameraFor, type Frame, type Sight } from '../camera';
 import { useShown } from './useShown';
 
 const NONE: never[] = [];
