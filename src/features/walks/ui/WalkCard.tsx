@@ -11,14 +11,12 @@ import { useFeatures, useLive } from '../../../useFeatures';
 import type { Walk } from '../walk';
 import { walkTitle } from '../walkTitle';
 
-const THUMBNAIL = 76;
-
 /** The route as a path cleared through fog. */
-function Thumbnail({ path }: { path: string }) {
+export function Thumbnail({ path, size = 76 }: { path: string; size?: number }) {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.fog }]}>
-      <Svg width={THUMBNAIL} height={THUMBNAIL} viewBox="-22 -22 144 144">
+      <Svg width={size} height={size} viewBox="-22 -22 144 144">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={path} stroke={colors.ground} strokeWidth={24} />
           <Path d={path} stroke={colors.route} strokeWidth={5} />
