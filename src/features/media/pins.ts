@@ -1,0 +1,60 @@
+import type { Viewport } from '../../geo/coordinates';
+import { latToY, lonToX, TILE_POINTS } from '../../geo/mercator';
+import type { MediaItem } from './mediaItem';
+
+/** Pins any closer would cover each other. */
+const PIN_SPACING = 60;
+/** Squares are a quarter of a tile wide, which is 64 to 128 points. */
+const levelAt = (zoom: number) => Math.max(0, Math.floor(zoom)) + 2;
+
+/** A block of the world's 2^level × 2^level squares, both ends included. */
+export interface Squares {
+  level: number;
+  west: number;
+  east: number;
+  north: number;
+  south: number;
+}
+
+export interface Pin {
+  /** The pin shows this item, and stands exactly where it was taken. */
+  cover: MediaItem;
+  count: number;
+  squares: Squares[];
+}
+
+/** What is in view and one square beyond: two blocks where the view crosses ±180°. */
+export function squaresIn({ bounds, zoom }: Viewport): Squares[] {
+  const level = levelAt(zoom);
+  const across = 2 ** level;
+  const block = {
+    level,
+    west: Math.floor(lonToX(bounds.west) * across) - 1,
+    east: Math.floor(lonToX(bounds.east) * across) + 1,
+    north: Math.floor(latToY(bounds.north) * across) - 1,
+    south: Math.floor(latToY(bounds.south) * across) + 1,
+  };
+  if (bounds.west <= bounds.east) return [block];
+  return [
+    { ...block, east: across },
+    { ...block, west: 0 },
+  ];
+}
+
+/** Takes each square's newest item and count, and joins those whose pins would overlap. */
+export function gatherPins(heaps: readonly { cover: MediaItem; count: number }[], zoom: number) {
+  const level = levelAt(zoom);
+  const reach = PIN_SPACING / (TILE_POINTS * 2 ** zoom);
+  const placed: { x: number; y: number; pin: Pin }[] = [];
+  for (const { cover, count } of [...heaps].sort((a, b) => b.cover.takenAt - a.cover.takenAt)) {
+    const [x, y] = [lonToX(cover.lon), latToY(cover.lat)];
+    const [column, row] = [Math.floor(x * 2 ** level), Math.floor(y * 2 ** level)];
+    const square = { level, west: column, east: column, north: row, south: row };
+    const near = placed.find((at) => Math.abs(at.x - x) < reach && Math.abs(at.y - y) < reach);
+    if (near) {
+      near.pin.count += count;
+      near.pin.squares.push(square);
+    } else placed.push({ x, y, pin: { cover, count, squares: [square] } });
+  }
+  return placed.map(({ pin }) => pin);
+}
