@@ -93,7 +93,10 @@ export function photoLibraryStandIn({ memory, clock, body, files }: World) {
       if (!canSeePhotos(permission.get())) throw new Error('The photo library refused the file.');
       add([{ kind: uri.endsWith('.mov') ? 'video' : 'photo', picked: true }]);
     },
-    uriOf: async (ref) => (isSeen(assets().get(ref)) ? ref : null),
+    async urisOf(ref) {
+      const asset = assets().get(ref);
+      return isSeen(asset) ? { still: ref, video: asset?.kind === 'video' ? ref : null } : null;
+    },
     copyPhoto: copy,
     copyVideo: copy,
   };

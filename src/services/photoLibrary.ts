@@ -18,6 +18,12 @@ export interface LibraryAsset {
   ofScreen: boolean;
 }
 
+/** What an image view and a video player can load. */
+export interface AssetUris {
+  still: string;
+  video: string | null;
+}
+
 export interface LibraryChange {
   /** When each new asset was taken. */
   addedTimes: readonly number[];
@@ -36,8 +42,8 @@ export interface PhotoLibrary {
   watch(listener: (change: LibraryChange) => void): Unsubscribe;
   /** Adds a file from the camera. */
   save(uri: string): Promise<void>;
-  /** What an image view or a video player can load. Null once the asset is gone. */
-  uriOf(ref: string): Promise<string | null>;
+  /** Null once the asset is gone. */
+  urisOf(ref: string): Promise<AssetUris | null>;
   /** Writes a JPEG with no metadata to the cache, and gives its URI. */
   copyPhoto(ref: string, name: string, maxSide: number): Promise<string>;
   /** Writes an MP4 of the picture and sound alone to the cache. Android has no such call. */

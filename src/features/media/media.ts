@@ -37,7 +37,10 @@ interface Deps {
 
 export type Media = ReturnType<typeof createMedia>;
 
-/** Besides its store's topic, it emits 'library' when the photo library or access to it changes. */
+/**
+ * Besides its store's topic, it emits 'library' when the photo library or access to it changes, and
+ * 'active media' when a walk starts or ends.
+ */
 export function createMedia(deps: Deps) {
   const { db, changes, background, lifecycle, photoLibrary, walks, recorder } = deps;
   const access = createLive<PhotoAccess | null>(null);
@@ -45,6 +48,7 @@ export function createMedia(deps: Deps) {
   const store = createMediaStore({ ...deps, onArrival });
   const scanner = createScanner({ ...deps, access, store });
   let stopWatching: Unsubscribe | null = null;
+  let activeId: string | undefined;
 
   async function follow({ addedTimes, removedRefs }: LibraryChange) {
     if (removedRefs.length > 0) await store.hideAssets(removedRefs);
@@ -75,6 +79,11 @@ export function createMedia(deps: Deps) {
 
   readAccess();
   lifecycle.foreground.subscribe(readAccess);
+  recorder.active.subscribe((walk) => {
+    if (walk?.id === activeId) return;
+    activeId = walk?.id;
+    changes.emit('active media');
+  });
   walks.onWrite(async (tx, { type, walk }) => {
     if (type !== 'deleted') return scanner.queue(tx, walk.id);
     await scanner.forget(tx, walk.id);
@@ -117,11 +126,11 @@ export function createMedia(deps: Deps) {
     lookAgain: (walkId: string) => db.transaction((tx) => scanner.queue(tx, walkId)),
 
     /** Null for an asset that was deleted, which then leaves every strip and pin. */
-    async uriOf(assetRef: string) {
-      const uri = await photoLibrary.uriOf(assetRef);
-      if (uri === null && canSeePhotos(await photoLibrary.access()))
+    async urisOf(assetRef: string) {
+      const uris = await photoLibrary.urisOf(assetRef);
+      if (uris === null && canSeePhotos(await photoLibrary.access()))
         await store.hideAssets([assetRef]);
-      return uri;
+      return uris;
     },
 
     ofWalk: store.ofWalk,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Viewport } from '../../geo/coordinates';
 import { latToY, lonToX, TILE_POINTS } from '../../geo/mercator';
 import type { MediaItem } from './mediaItem';
@@ -8,13 +9,15 @@ const PIN_SPACING = 60;
 const levelAt = (zoom: number) => Math.max(0, Math.floor(zoom)) + 2;
 
 /** A block of the world's 2^level × 2^level squares, both ends included. */
-export interface Squares {
-  level: number;
-  west: number;
-  east: number;
-  north: number;
-  south: number;
-}
+export const squaresSchema = z.object({
+  level: z.int(),
+  west: z.int(),
+  east: z.int(),
+  north: z.int(),
+  south: z.int(),
+});
+
+export type Squares = z.infer<typeof squaresSchema>;
 
 export interface Pin {
   /** The pin shows this item, and stands exactly where it was taken. */
