@@ -1,5 +1,6 @@
 import type * as ExpoMediaLibrary from 'expo-media-library';
 import type { LibraryAsset, PhotoAccess, PhotoLibrary } from '../../services/photoLibrary';
+import type { Discard } from './jpegCopier';
 
 const PAGE = 200;
 const KINDS: ExpoMediaLibrary.GranularPermission[] = ['photo', 'video'];
@@ -26,7 +27,7 @@ function accessOf(answer: ExpoMediaLibrary.PermissionResponse): PhotoAccess {
 
 export function devicePhotoLibrary(
   library: Library,
-  platform: string,
+  { platform, discard }: { platform: string; discard: Discard },
 ): Omit<PhotoLibrary, 'copyPhoto' | 'copyVideo'> {
   const { Asset, AssetField, MediaSubtype, MediaType, Query } = library;
 
@@ -78,7 +79,7 @@ export function devicePhotoLibrary(
       return () => subscription.remove();
     },
 
-    save: async (uri) => void (await Asset.create(uri)),
+    save: (uri) => Asset.create(uri).then(() => discard(uri)),
 
     // Image views and players load an asset's id as it is. Its file's URI would start a download.
     urisOf: (ref) =>

@@ -1,18 +1,17 @@
-import type * as ExpoFileSystem from 'expo-file-system';
 import type * as ExpoImageManipulator from 'expo-image-manipulator';
 import { readWhole, writeWhole, type Files } from '../../services/files';
 
 const QUALITY = 0.88;
 
-export interface JpegLibraries {
-  manipulator: Pick<typeof ExpoImageManipulator, 'ImageManipulator' | 'SaveFormat'>;
-  File: typeof ExpoFileSystem.File;
-}
+type Manipulator = Pick<typeof ExpoImageManipulator, 'ImageManipulator' | 'SaveFormat'>;
+
+/** Deletes a file that a library left in its own folder, which Delete all data doesn't empty. */
+export type Discard = (uri: string) => void;
 
 export type JpegCopier = ReturnType<typeof jpegCopier>;
 
 /** The manipulator encodes bare pixels, so a copy keeps none of the original's metadata. */
-export function jpegCopier({ manipulator, File }: JpegLibraries, files: Files) {
+export function jpegCopier(manipulator: Manipulator, files: Files, discard: Discard) {
   return async (source: string, name: string, maxSide: number) => {
     const context = manipulator.ImageManipulator.manipulate(source);
     // A photo's pixels take up to 200 MB, which can't wait for the garbage collector.
@@ -29,8 +28,7 @@ export function jpegCopier({ manipulator, File }: JpegLibraries, files: Files) {
         format: manipulator.SaveFormat.JPEG,
         compress: QUALITY,
       });
-      // It lands in the library's own folder, which Delete all data doesn't empty.
-      held.push({ release: () => new File(saved.uri).delete() });
+      held.push({ release: () => discard(saved.uri) });
       return await writeWhole(files, 'cache', name, await readWhole(files, saved.uri));
     } finally {
       for (const resource of held) resource.release();

@@ -16,15 +16,16 @@ import { jpegCopier } from './jpegCopier';
 
 export function mediaServices() {
   const files = appFiles(FileSystem);
-  const copyJpeg = jpegCopier({ manipulator, File: FileSystem.File }, files);
+  const discard = (uri: string) => new FileSystem.File(uri).delete();
+  const copyJpeg = jpegCopier(manipulator, files, discard);
   const video = VideoFiles && deviceVideo(VideoFiles, files);
   return {
     photoLibrary: {
-      ...devicePhotoLibrary(MediaLibrary, Platform.OS),
+      ...devicePhotoLibrary(MediaLibrary, { platform: Platform.OS, discard }),
       copyPhoto: copyJpeg,
       copyVideo: video?.copyVideo,
     },
-    camera: deviceCamera(ImagePicker, copyJpeg, randomUUID),
+    camera: deviceCamera(ImagePicker, { copyJpeg, discard, newId: randomUUID }),
     shareSheet: deviceShareSheet(Share),
     videoEncoder: video?.encoder,
   } satisfies Partial<Services>;
