@@ -23,7 +23,6 @@ export type StandIns = ReturnType<typeof createStandIns>;
 export function createStandIns(world: World) {
   const outbox = createOutbox();
   const felt = createSignal<'tap' | 'success'>();
-  const photoLibrary = photoLibraryStandIn(world);
   return {
     outbox,
     clock: world.clock,
@@ -40,8 +39,8 @@ export function createStandIns(world: World) {
     haptics: { felt, tap: () => felt.emit('tap'), success: () => felt.emit('success') },
     shareSheet: { share: (files: readonly SharedFile[]) => outbox.send({ kind: 'share', files }) },
     mailer: mailerStandIn({ ...world, outbox }),
-    photoLibrary,
-    camera: cameraStandIn({ ...world, photoLibrary }),
+    photoLibrary: photoLibraryStandIn(world),
+    camera: cameraStandIn(world),
     location: locationStandIn(world),
     notifier: notifierStandIn(world),
     compass: compassStandIn(world),
