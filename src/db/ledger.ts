@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import { createSignal } from '../live/signal';
 import type { Sql } from '../services/sql';
 import type { Clock } from '../services/system';
-import type { Transaction } from './database';
+import { first, type Transaction } from './database';
 
 export interface RecordBody<Value> {
   value: Value;
@@ -12,44 +12,87 @@ export interface RecordBody<Value> {
 
 /** How sync and backup read and write one kind of the user's data. Its store registers it. */
 export interface RecordKind<Value> {
+  /** Stored in iCloud and in backups. A value of a new shape needs a new name. */
   name: string;
   schema: ZodType<Value>;
   /** Health data may go into a backup file, but not into iCloud. */
   backupOnly?: boolean;
-  /** For a record that exists only as long as a walk does. It may arrive before that walk. */
+  /** For a record that exists only as long as a walk does. It is written only after that walk. */
   walkIdOf?(id: string, value: Value): string;
-  /** Null for a record that the user deleted. */
+  /** Null for a record that the user deleted. Gives back exactly what `write` was given. */
   read(sql: Sql, id: string): Promise<RecordBody<Value> | null>;
   /** Stores a record that won a merge, and notifies. The merge keeps the ledger itself. */
   write(tx: Transaction, id: string, body: RecordBody<Value> | null): Promise<void>;
 }
 
+/** Of two versions the greater wins, comparing these in order. */
+export interface Version {
+  /** How often a walk was deleted or brought back, so it is odd for a deleted one. Otherwise 0. */
+  life: number;
+  /** The user's last edit, or 0 if there was none. */
+  updatedAt: number;
+  /** How often the app has measured the record since. */
+  revision: number;
+}
+
+const UNLISTED: Version = { life: 0, updatedAt: 0, revision: 0 };
+
+export const isDeleted = (version: Version | null) => (version?.life ?? 0) % 2 === 1;
+
 export type Ledger = ReturnType<typeof createLedger>;
 
-/** Lists every record that syncs or is backed up, with its stamp, in the order they changed. */
+/** Lists every record that syncs or is backed up, with its version, in the order they changed. */
 export function createLedger(clock: Clock) {
   const kinds = new Map<string, RecordKind<unknown>>();
   const changed = createSignal();
 
-  async function list(tx: Transaction, kind: string, id: string, atLeast: number, step: number) {
+  const versionOf = (sql: Sql, kind: string, id: string) =>
+    first<Version>(sql, 'SELECT life, updatedAt, revision FROM ledger WHERE kind = ? AND id = ?', [
+      kind,
+      id,
+    ]);
+
+  /** `cloudKey` names the cloud file that this very version came from. */
+  async function list(
+    tx: Transaction,
+    { kind, id, life, updatedAt, revision }: Version & { kind: string; id: string },
+    cloudKey: string | null = null,
+  ) {
+    const needsSending = cloudKey === null && !kinds.get(kind)?.backupOnly;
     await tx.run(
-      `REPLACE INTO ledger (kind, id, updatedAt) VALUES (?1, ?2,
-         max(?3, coalesce((SELECT updatedAt + ?4 FROM ledger WHERE kind = ?1 AND id = ?2), 0)))`,
-      [kind, id, atLeast, step],
+      `REPLACE INTO ledger (kind, id, life, updatedAt, revision, sent, cloudKey)
+       VALUES (?1, ?2, ?3, ?4, ?5, ?6,
+         coalesce(?7, (SELECT cloudKey FROM ledger WHERE kind = ?1 AND id = ?2)))`,
+      [kind, id, life, updatedAt, revision, Number(!needsSending), cloudKey],
     );
-    tx.afterCommit(changed.emit);
+    if (needsSending) tx.afterCommit(changed.emit);
   }
+
+  const advance =
+    (change: (previous: Version) => Partial<Version>) =>
+    async (tx: Transaction, kind: string, id: string) => {
+      const previous = (await versionOf(tx, kind, id)) ?? UNLISTED;
+      await list(tx, { kind, id, ...previous, ...change(previous) });
+    };
 
   return {
     kinds,
+    /** There is something new for iCloud. */
     changed,
+    versionOf,
+    list,
     register<Value>(kind: RecordKind<Value>) {
       kinds.set(kind.name, kind);
     },
     /** The user made, changed or deleted the record, which outranks what came before. */
-    edited: (tx: Transaction, kind: string, id: string) => list(tx, kind, id, clock.now(), 1),
+    edited: advance(({ updatedAt }) => ({
+      updatedAt: Math.max(Math.round(clock.now()), updatedAt + 1),
+      revision: 0,
+    })),
     /** The app measured or imported the record, which never outranks an edit. */
-    observed: (tx: Transaction, kind: string, id: string) => list(tx, kind, id, 0, 0),
+    observed: advance(({ revision }) => ({ revision: revision + 1 })),
+    /** The user deleted the walk or brought it back, which outranks any edit, whatever the clocks. */
+    nextLife: advance(({ life }) => ({ ...UNLISTED, life: life + 1 })),
     /** The record went with its walk, whose own deletion tells the other devices. */
     async dropped(tx: Transaction, kind: string, id: string) {
       await tx.run('DELETE FROM ledger WHERE kind = ? AND id = ?', [kind, id]);

@@ -30,17 +30,10 @@ export const walks = `
   CREATE INDEX walksByStart ON walks (startedAt, id);
   CREATE INDEX walksByDate ON walks (localDate, startedAt, distanceM, durationS, newGroundM);
   CREATE INDEX walksByLength ON walks (endedAt - startedAt);
+  CREATE INDEX walksByFilter ON walks (filterVersion);
   CREATE INDEX walksByImport ON walks (importId, startedAt, id) WHERE importId IS NOT NULL;
 
-  CREATE TABLE routes (walkId TEXT PRIMARY KEY, origin TEXT NOT NULL, packed BLOB NOT NULL);
-
-  -- What was said about a walk, which may arrive before its route or outlive it.
-  CREATE TABLE walkNotes (
-    walkId TEXT NOT NULL,
-    kind TEXT NOT NULL,
-    value TEXT NOT NULL,
-    PRIMARY KEY (walkId, kind)
-  ) WITHOUT ROWID;
+  CREATE TABLE routes (walkId TEXT PRIMARY KEY, packed BLOB NOT NULL);
 
   CREATE TABLE activeFixes (
     t INTEGER PRIMARY KEY,

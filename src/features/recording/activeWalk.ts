@@ -15,6 +15,8 @@ export interface ActiveWalk {
   newCells: number;
   /** Grows in place, so that a fix costs the same in the eighth hour as in the first. */
   lines: readonly (readonly Fix[])[];
+  /** When the walker last got anywhere on foot, or pressed Start, Pause or Resume. */
+  activeAt: number;
   /** When the walker stopped moving, once that was long enough ago to offer ending there. */
   stoppedAt: number | null;
   /** Fixes are waiting in memory because the disk refused them. */

@@ -1,8 +1,34 @@
-import type { Fix } from '../../geo/route';
-import type { Live } from '../../live/live';
-import type { Signal } from '../../live/signal';
+import type { Database } from '../../db/database';
+import { storedFixes } from '../../geo/packedRoute';
+import type { Fix, Route } from '../../geo/route';
+import type { Background } from '../../live/background';
+import { createLive, type Live } from '../../live/live';
+import { createQueue } from '../../live/queue';
+import { createSignal, type Signal } from '../../live/signal';
+import type { LocationSource } from '../../services/location';
+import type { Clock, Lifecycle, System } from '../../services/system';
+import { MINUTE_MS, utcOffsetMin } from '../../time/localDate';
+import type { Fog } from '../fog/fog';
+import type { Eraser } from '../settings/eraser';
 import type { Walk, WalkSource } from '../walks/walk';
+import type { WalkStore } from '../walks/walkStore';
 import type { ActiveWalk } from './activeWalk';
+import { createJournal } from './journal';
+import { createProgress, type Progress } from './progress';
+import { afterKill, lastPressAt, paused, resumed, routeOf, type Session } from './session';
+
+const OFFER_END_AFTER_MS = 10 * MINUTE_MS;
+/** How often a walk is looked after when no fix arrives, and a full disk is tried again. */
+const UPKEEP_MS = 10_000;
+/** A fix dated further ahead would make every true one after it look out of order. */
+const MAX_AHEAD_MS = 60 * MINUTE_MS;
+
+interface FinishOptions {
+  at?: number;
+  endWhereStopped?: boolean;
+  /** Puts in what another device recorded, so that the walk is saved once, and whole. */
+  complete?: (route: Route) => Route;
+}
 
 /** Each `at` defaults to now. The watch passes the time at which its button was pressed. */
 export interface Recorder {
@@ -11,14 +37,197 @@ export interface Recorder {
   active: Live<ActiveWalk | null>;
   /** Stored fixes that the filter trusts as the walker's position on foot, while recording. */
   moved: Signal<{ walkId: string; fixes: readonly Fix[] }>;
+  /** Does nothing during a walk. Rejects if GPS won't start, unless the watch is recording too. */
   start(options?: { id?: string; source?: WalkSource; at?: number }): Promise<void>;
   pause(at?: number): Promise<void>;
   resume(at?: number): Promise<void>;
+  /** The watch's own total, which is shown while the phone has measured less. */
+  reportDistance(distanceM: number): void;
   /** Saves the walk whatever its length: callers ask first, using `shortness`. */
-  finish(options?: { at?: number; endWhereStopped?: boolean }): Promise<Walk>;
+  finish(options?: FinishOptions): Promise<Walk>;
   discard(): Promise<void>;
 }
 
-export function createRecorder(_deps: object) {
-  return {} as Recorder;
+interface Deps {
+  db: Database;
+  clock: Clock;
+  system: System;
+  lifecycle: Lifecycle;
+  location: LocationSource;
+  background: Background;
+  eraser: Eraser;
+  fog: Fog;
+  walks: WalkStore;
+}
+
+export function createRecorder(deps: Deps): Recorder {
+  const { db, clock, system, lifecycle, location, background, eraser, fog, walks } = deps;
+  const active = createLive<ActiveWalk | null>(null);
+  const moved = createSignal<{ walkId: string; fixes: readonly Fix[] }>();
+  const journal = createJournal(db);
+  // The system's deliveries overlap each other and the buttons.
+  const inTurn = createQueue();
+  let current: { session: Session; progress: Progress; storageFull: boolean } | null = null;
+  let stopUpkeep: (() => void) | undefined;
+
+  const now = () => Math.round(clock.now());
+
+  function publish() {
+    if (!current) return active.set(null);
+    const { session, progress, storageFull } = current;
+    const movedAt = progress.movedAt();
+    active.set({
+      ...session,
+      ...progress.figures(),
+      state: session.resumedAt === null ? 'paused' : 'recording',
+      activeAt: Math.max(movedAt ?? 0, lastPressAt(session)),
+      stoppedAt: movedAt !== null && now() - movedAt >= OFFER_END_AFTER_MS ? movedAt : null,
+      storageFull,
+    });
+  }
+
+  async function save() {
+    const saved = await journal.save();
+    if (current) current.storageFull = !saved;
+  }
+
+  function scheduleUpkeep() {
+    stopUpkeep = clock.after(UPKEEP_MS, () => {
+      scheduleUpkeep();
+      if (current?.storageFull) background.run(() => inTurn(() => save().then(publish)));
+      else if (active.get()?.stoppedAt === null) publish();
+    });
+  }
+
+  function open(session: Session, fixes: readonly Fix[]) {
+    const progress = createProgress(fog);
+    for (const segment of routeOf(session, fixes, Infinity)) {
+      progress.add(segment.fixes);
+      if (segment.endedAt !== Infinity) progress.breakLine();
+    }
+    current = { session, progress, storageFull: false };
+    scheduleUpkeep();
+  }
+
+  async function close() {
+    stopUpkeep?.();
+    current?.progress.end();
+    current = null;
+    journal.dropUnsaved();
+    publish();
+    await matchUpdates();
+  }
+
+  /**
+   * GPS runs exactly while there is a walk, through pauses too, because it can't be started from a
+   * pocket. When the system refuses, the next return to the foreground tries again.
+   */
+  const matchUpdates = () =>
+    (current ? location.startUpdates() : location.stopUpdates()).catch(() => undefined);
+
+  async function restore() {
+    const stored = await journal.session();
+    // Not any sooner: Android reports the background for the first moments of every launch.
+    const onScreen = lifecycle.foreground.get();
+    if (stored) {
+      const fixes = await journal.fixes();
+      const lastFixAt = fixes[fixes.length - 1]?.t ?? stored.startedAt;
+      const session = afterKill(stored, { lastFixAt, now: now(), onScreen });
+      await fog.ready;
+      open(session, fixes);
+      journal.noteSession(session);
+      await save();
+      publish();
+    }
+    await matchUpdates();
+  }
+
+  async function record(batch: readonly Fix[]) {
+    const since = current?.session.resumedAt ?? null;
+    if (!current || since === null) return;
+    const fixes = storedFixes(batch).filter(({ t }) => t >= since && t <= now() + MAX_AHEAD_MS);
+    if (fixes.length === 0) return;
+
+    // Fixes first: after a kill, everything else is worked out from them.
+    journal.noteFixes(fixes);
+    if (!current.storageFull) await save();
+    const trusted = current.progress.add(fixes);
+    publish();
+    if (trusted.length > 0) moved.emit({ walkId: current.session.id, fixes: trusted });
+  }
+
+  async function press(change: (session: Session) => Session) {
+    if (!current) return;
+    const session = change(current.session);
+    if (session === current.session) return;
+    current.session = session;
+    journal.noteSession(session);
+    await save();
+    current.progress.breakLine();
+    publish();
+  }
+
+  const ready = inTurn(restore);
+  background.run(() => ready);
+  location.deliverTo((batch) => {
+    const recorded = inTurn(() => record(batch));
+    background.run(() => recorded);
+    return recorded;
+  });
+  lifecycle.foreground.subscribe((onScreen) => {
+    if (!onScreen) return;
+    publish();
+    background.run(() => inTurn(matchUpdates));
+  });
+  eraser.register({ stop: () => inTurn(close) });
+
+  return {
+    ready,
+    active,
+    moved,
+    start: ({ id = system.randomUuid(), source = 'app', at = now() } = {}) =>
+      inTurn(async () => {
+        // A stored walk that couldn't be read back must not be written over.
+        if (!current && (await journal.session())) await restore();
+        if (current) return;
+        const offsetMin = utcOffsetMin(clock.timeZone(), at);
+        const session = {
+          id,
+          source,
+          startedAt: at,
+          resumedAt: at,
+          stretches: [],
+          utcOffsetMin: offsetMin,
+        };
+        try {
+          if (source !== 'watch') await location.startUpdates();
+          await journal.begin(session);
+          open(session, []);
+          publish();
+        } finally {
+          await matchUpdates();
+        }
+      }),
+    pause: (at = now()) => inTurn(() => press((session) => paused(session, at))),
+    resume: (at = now()) =>
+      inTurn(() => press((session) => resumed(session, at)).then(matchUpdates)),
+    reportDistance(distanceM) {
+      current?.progress.report(distanceM, now());
+      publish();
+    },
+    finish: ({ at = now(), endWhereStopped, complete = (route) => route } = {}) =>
+      inTurn(async () => {
+        if (!current) throw new Error('No walk is being recorded.');
+        const { session, progress } = current;
+        const until = endWhereStopped ? Math.min(at, progress.movedAt() ?? at) : at;
+        const route = complete(routeOf(session, await journal.fixes(), until));
+        const walk = await db.transaction(async (tx) => {
+          await journal.clear(tx);
+          return walks.addRecorded(tx, { ...session, route });
+        });
+        await close();
+        return walk;
+      }),
+    discard: () => inTurn(() => db.transaction(journal.clear).then(close)),
+  };
 }

@@ -1,0 +1,58 @@
+import type { Database, Transaction } from '../../db/database';
+import { readMark, writeMark } from '../../db/marks';
+import type { Fix } from '../../geo/route';
+import type { Session } from './session';
+
+const MARK = 'activeWalk';
+const FIXES_PER_STATEMENT = 100;
+
+/** The active walk on disk. What the disk refuses stays in memory, and goes with the next save. */
+export function createJournal(db: Database) {
+  let unsavedFixes: Fix[] = [];
+  let unsavedSession: Session | null = null;
+
+  function dropUnsaved() {
+    unsavedFixes = [];
+    unsavedSession = null;
+  }
+
+  async function write(tx: Transaction) {
+    if (unsavedSession) await writeMark(tx, MARK, unsavedSession);
+    for (let from = 0; from < unsavedFixes.length; from += FIXES_PER_STATEMENT) {
+      const fixes = unsavedFixes.slice(from, from + FIXES_PER_STATEMENT);
+      await tx.run(
+        `INSERT OR IGNORE INTO activeFixes (t, lat, lon, accuracyM, altitudeM)
+         VALUES ${fixes.map(() => '(?, ?, ?, ?, ?)').join()}`,
+        fixes.flatMap((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
+      );
+    }
+    tx.afterCommit(dropUnsaved);
+  }
+
+  return {
+    dropUnsaved,
+    session: () => readMark<Session>(db, MARK),
+    /** Unlike a later change, a start that the disk refuses is no start. */
+    begin: (session: Session) => writeMark(db, MARK, session),
+    noteSession: (session: Session) => void (unsavedSession = session),
+    noteFixes: (fixes: readonly Fix[]) => fixes.forEach((fix) => unsavedFixes.push(fix)),
+    /** One transaction. Resolves with whether the disk took it. */
+    save: () =>
+      db.transaction(write).then(
+        () => true,
+        () => false,
+      ),
+    /** Saved or not, in order and without repeats. */
+    async fixes(): Promise<Fix[]> {
+      const saved = await db.all<Fix>('SELECT * FROM activeFixes ORDER BY t');
+      return [...saved, ...unsavedFixes]
+        .sort((a, b) => a.t - b.t)
+        .filter((fix, index, all) => fix.t !== all[index - 1]?.t);
+    },
+    async clear(tx: Transaction) {
+      await tx.run('DELETE FROM activeFixes');
+      await writeMark(tx, MARK, null);
+      tx.afterCommit(dropUnsaved);
+    },
+  };
+}

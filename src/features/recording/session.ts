@@ -1,0 +1,53 @@
+import type { Fix, Route } from '../../geo/route';
+import { MINUTE_MS } from '../../time/localDate';
+import type { ActiveWalk } from './activeWalk';
+
+/** A longer silence before a relaunch in the background is taken for a break, not for walking. */
+const MAX_DEAD_MS = 20 * MINUTE_MS;
+
+/** What the buttons decided. The rest of an active walk follows from its fixes. */
+export type Session = Pick<
+  ActiveWalk,
+  'id' | 'source' | 'startedAt' | 'stretches' | 'resumedAt'
+> & {
+  utcOffsetMin: number;
+};
+
+/** When Start, Pause or Resume was last pressed. */
+export const lastPressAt = ({ resumedAt, stretches, startedAt }: Session) =>
+  resumedAt ?? stretches[stretches.length - 1]?.endedAt ?? startedAt;
+
+export function paused(session: Session, at: number): Session {
+  const { resumedAt, stretches } = session;
+  if (resumedAt === null) return session;
+  const stretch = { startedAt: resumedAt, endedAt: Math.max(resumedAt, at) };
+  return { ...session, resumedAt: null, stretches: [...stretches, stretch] };
+}
+
+export function resumed(session: Session, at: number): Session {
+  if (session.resumedAt !== null) return session;
+  return { ...session, resumedAt: Math.max(at, lastPressAt(session)) };
+}
+
+export function afterKill(
+  session: Session,
+  { lastFixAt, now, onScreen }: { lastFixAt: number; now: number; onScreen: boolean },
+): Session {
+  // The watch has gone on recording, whatever became of the phone's app.
+  if (session.resumedAt === null || session.source === 'watch') return session;
+  const interrupted = paused(session, lastFixAt);
+  if (onScreen) return interrupted;
+  return now - lastPressAt(interrupted) > MAX_DEAD_MS ? resumed(interrupted, now) : session;
+}
+
+/** A segment for each stretch up to `until`, and always one for the first. */
+export function routeOf(session: Session, fixes: readonly Fix[], until: number): Route {
+  return paused(session, until)
+    .stretches.filter(({ startedAt }, index) => index === 0 || startedAt < until)
+    .map((stretch) => {
+      const { startedAt } = stretch;
+      const endedAt = Math.max(startedAt, Math.min(stretch.endedAt, until));
+      const within = fixes.filter(({ t }) => t >= startedAt && t <= endedAt);
+      return { source: 'phone', startedAt, endedAt, fixes: within };
+    });
+}

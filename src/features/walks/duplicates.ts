@@ -1,0 +1,59 @@
+import { getDistance } from 'geolib';
+import type { Fix, Route, TimeRange } from '../../geo/route';
+import type { Sql } from '../../services/sql';
+import type { Walk } from './walk';
+import { readRoute, walksDuring } from './walkRows';
+
+const SAMPLES = 15;
+const SAME_PLACE_M = 100;
+const WALKING_M_PER_MS = 0.002;
+/** Of the shorter recording, so that one walk that begins as another ends is not its duplicate. */
+const MIN_OVERLAP = 0.5;
+/** A stored import is given up only for a walk that holds nearly all of it. */
+const MIN_COVER = 0.8;
+
+const lengthMs = ({ startedAt, endedAt }: TimeRange) => endedAt - startedAt;
+
+const overlapMs = (a: TimeRange, b: TimeRange) =>
+  Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt);
+
+export function spanOf(route: Route): TimeRange {
+  const startedAt = route[0]?.startedAt ?? 0;
+  return { startedAt, endedAt: route.reduce((t, { endedAt }) => Math.max(t, endedAt), startedAt) };
+}
+
+const nearestInTime = (fixes: readonly Fix[], t: number) =>
+  fixes.reduce((best, fix) => (Math.abs(fix.t - t) < Math.abs(best.t - t) ? fix : best));
+
+function keptTogether(a: Route, b: Route): boolean {
+  const { startedAt, endedAt } = spanOf(b);
+  const ours = a.flatMap(({ fixes }) => fixes).filter(({ t }) => t >= startedAt && t <= endedAt);
+  const theirs = b.flatMap(({ fixes }) => fixes);
+  if (theirs.length === 0) return false;
+  const every = Math.ceil(ours.length / SAMPLES);
+  const samples = ours.filter((_, index) => index % every === 0);
+  const near = samples.filter((fix) => {
+    const other = nearestInTime(theirs, fix.t);
+    return getDistance(fix, other) <= SAME_PLACE_M + Math.abs(other.t - fix.t) * WALKING_M_PER_MS;
+  });
+  return near.length > samples.length / 2;
+}
+
+/** Other stored walks that overlap the route in both time and place. */
+export async function duplicatesOf(sql: Sql, id: string, route: Route): Promise<Walk[]> {
+  const span = spanOf(route);
+  const duplicates: Walk[] = [];
+  for (const other of await walksDuring(sql, span)) {
+    const shorterMs = Math.min(lengthMs(span), lengthMs(other));
+    if (other.id === id || overlapMs(span, other) < shorterMs * MIN_OVERLAP) continue;
+    if (keptTogether(route, await readRoute(sql, other.id))) duplicates.push(other);
+  }
+  return duplicates;
+}
+
+/** Whether one of two duplicates can go. Every device picks the same one, and never both. */
+export function isSpareCopy(copy: Walk, kept: Walk): boolean {
+  const untouchedImport = copy.source === 'imported' && copy.updatedAt === copy.createdAt;
+  if (!untouchedImport || overlapMs(copy, kept) < lengthMs(copy) * MIN_COVER) return false;
+  return kept.source !== 'imported';
+}

@@ -1,0 +1,135 @@
+import type { Transaction } from '../../db/database';
+import { boundsOf } from '../../geo/coordinates';
+import { trackOf } from '../../geo/filter/filter';
+import { packRoute } from '../../geo/packedRoute';
+import type { Route, Track } from '../../geo/route';
+import { thumbnailOf } from '../../geo/thumbnail';
+import type { Changes } from '../../live/changes';
+import { createSignal } from '../../live/signal';
+import { localDate } from '../../time/localDate';
+import type { Fog } from '../fog/fog';
+import type { Towns } from '../towns/towns';
+import { spanOf } from './duplicates';
+import type { Walk } from './walk';
+import { putWalk, readRoute, readWalk, updateWalk } from './walkRows';
+
+/** `merged` came from iCloud or a backup, or is the app's own tidying. */
+export type WalkCause = 'recorded' | 'imported' | 'edited' | 'merged';
+
+export type WalkEvent =
+  | { type: 'added' | 'reshaped'; cause: WalkCause; walk: Walk; track: Track }
+  | { type: 'deleted'; cause: WalkCause; walk: Walk };
+
+/** A new walk, before anyone has named, cut or measured it. */
+export const UNTOUCHED = {
+  title: null,
+  steps: 0,
+  cuts: [],
+  countVehicle: false,
+  weatherId: null,
+  healthSampleId: null,
+  avgHr: null,
+  zoneSeconds: [0, 0, 0, 0, 0],
+} satisfies Partial<Walk>;
+
+/** All of a walk that doesn't follow from its route. */
+type WalkFacts = Pick<
+  Walk,
+  keyof typeof UNTOUCHED | 'id' | 'source' | 'utcOffsetMin' | 'importId' | 'createdAt' | 'updatedAt'
+>;
+
+type Hook<T> = (tx: Transaction, subject: T) => Promise<void>;
+
+export interface WriterDeps {
+  changes: Changes;
+  towns: Towns;
+  fog: Fog;
+}
+
+export type WalkWriter = ReturnType<typeof createWalkWriter>;
+
+/** The one path from a route to its figures and fog, whether recorded, imported or merged. */
+export function createWalkWriter({ changes, towns, fog }: WriterDeps) {
+  const events = createSignal<WalkEvent>();
+  const writeHooks: Hook<WalkEvent>[] = [];
+  const newGroundHooks: Hook<Walk>[] = [];
+
+  const notify = (tx: Transaction) => tx.afterCommit(() => changes.emit('walks'));
+
+  async function announce(tx: Transaction, event: WalkEvent) {
+    notify(tx);
+    tx.afterCommit(() => events.emit(event));
+    for (const hook of writeHooks) await hook(tx, event);
+  }
+
+  async function update(tx: Transaction, id: string, fields: Partial<Walk>) {
+    await updateWalk(tx, id, fields);
+    notify(tx);
+  }
+
+  async function remeasureNewGround(tx: Transaction, ids: readonly string[]) {
+    for (const id of ids) {
+      const walk = await readWalk(tx, id);
+      if (!walk) continue;
+      const ground = await fog.newGround(tx, walk, trackOf(await readRoute(tx, id), walk).lines);
+      const { newGroundM, newCells } = ground;
+      if (newGroundM === walk.newGroundM && newCells === walk.newCells) continue;
+      await update(tx, id, { newGroundM, newCells });
+      for (const hook of newGroundHooks) await hook(tx, { ...walk, newGroundM, newCells });
+    }
+  }
+
+  async function measure(tx: Transaction, facts: WalkFacts, route: Route) {
+    const track = trackOf(route, facts);
+    const { lines, ...figures } = track;
+    const span = spanOf(route);
+    const ref = { id: facts.id, startedAt: span.startedAt };
+    const start = lines[0]?.[0];
+    const region = start ? (await towns.at(start)).region : null;
+    if (region) await towns.remember(tx, region);
+
+    const affected = await fog.putWalk(tx, ref, lines);
+    const { newGroundM, newCells } = await fog.newGround(tx, ref, lines);
+    const walk: Walk = {
+      ...facts,
+      ...span,
+      ...figures,
+      newGroundM,
+      newCells,
+      state: 'finished',
+      localDate: localDate(span.startedAt, facts.utcOffsetMin),
+      regionKey: region?.key ?? null,
+      bounds: boundsOf(lines.flat()),
+      thumbnail: thumbnailOf(lines),
+    };
+    await putWalk(tx, walk);
+    await remeasureNewGround(tx, affected);
+    return { walk, track };
+  }
+
+  const putRoute = (tx: Transaction, id: string, route: Route) =>
+    tx.run('REPLACE INTO routes (walkId, packed) VALUES (?, ?)', [id, packRoute(route)]);
+
+  return {
+    events,
+    onWrite: (hook: Hook<WalkEvent>) => void writeHooks.push(hook),
+    onNewGround: (hook: Hook<Walk>) => void newGroundHooks.push(hook),
+    update,
+    remeasureNewGround,
+    async add(tx: Transaction, facts: WalkFacts, route: Route, cause: WalkCause) {
+      await putRoute(tx, facts.id, route);
+      await announce(tx, { type: 'added', cause, ...(await measure(tx, facts, route)) });
+    },
+    async reshape(tx: Transaction, facts: WalkFacts, cause: WalkCause, newRoute?: Route) {
+      if (newRoute) await putRoute(tx, facts.id, newRoute);
+      const route = newRoute ?? (await readRoute(tx, facts.id));
+      await announce(tx, { type: 'reshaped', cause, ...(await measure(tx, facts, route)) });
+    },
+    async remove(tx: Transaction, walk: Walk, cause: WalkCause) {
+      await tx.run('DELETE FROM walks WHERE id = ?', [walk.id]);
+      await tx.run('DELETE FROM routes WHERE walkId = ?', [walk.id]);
+      await remeasureNewGround(tx, await fog.remove(tx, walk.id));
+      await announce(tx, { type: 'deleted', cause, walk });
+    },
+  };
+}
