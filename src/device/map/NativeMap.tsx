@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { palettes } from '../../design/palette';
+import { viewportOf } from '../../geo/mercator';
 import type { MapCamera, MapViewProps } from '../../services/mapView';
 import {
   appleRegion,
   cameraOf,
   googleCamera,
   paddingFor,
-  viewportOf,
   type Provider,
   type Size,
 } from './camera';

@@ -1,5 +1,5 @@
 import type { Camera, EdgePadding, Region } from 'react-native-maps';
-import { wrapLon, type Viewport } from '../../geo/coordinates';
+import { wrapLon } from '../../geo/coordinates';
 import { latToY, TILE_POINTS, yToLat } from '../../geo/mercator';
 import type { MapCamera } from '../../services/mapView';
 
@@ -12,8 +12,7 @@ export interface Size {
 
 const SMALLEST_UNPADDED_HEIGHT = 40;
 
-const worldPoints = (zoom: number) => TILE_POINTS * 2 ** zoom;
-const degreesAcross = (zoom: number, width: number) => (360 * width) / worldPoints(zoom);
+const degreesAcross = (zoom: number, width: number) => (360 * width) / (TILE_POINTS * 2 ** zoom);
 
 /** Padding lifts the map's credit, but also moves its centre, unless the top has as much. */
 export function paddingFor(bottomInset: number, { height }: Size): EdgePadding {
@@ -31,6 +30,7 @@ export function appleRegion({ lat, lon, zoom }: MapCamera, { width }: Size): Reg
   return { latitude: lat, longitude: lon, longitudeDelta, latitudeDelta: longitudeDelta / 1000 };
 }
 
+/** The region itself is no viewport: it leaves out what lies under the padding. */
 export function cameraOf(region: Region, { width }: Size, provider: Provider): MapCamera {
   const { latitude, latitudeDelta, longitudeDelta } = region;
   // Android's span is negative across ±180°.
@@ -41,20 +41,5 @@ export function cameraOf(region: Region, { width }: Size, provider: Provider): M
     lat: provider === 'google' ? yToLat(middleY) : latitude,
     lon: wrapLon(region.longitude),
     zoom: Math.log2(degreesAcross(0, width) / across),
-  };
-}
-
-/** All that the view shows. The library's own region leaves out what lies under the padding. */
-export function viewportOf({ lat, lon, zoom }: MapCamera, { width, height }: Size): Viewport {
-  const halfAcross = degreesAcross(zoom, width) / 2;
-  const halfDown = height / 2 / worldPoints(zoom);
-  return {
-    zoom,
-    bounds: {
-      north: yToLat(Math.max(0, latToY(lat) - halfDown)),
-      south: yToLat(Math.min(1, latToY(lat) + halfDown)),
-      west: halfAcross >= 180 ? -180 : wrapLon(lon - halfAcross),
-      east: halfAcross >= 180 ? 180 : wrapLon(lon + halfAcross),
-    },
   };
 }
