@@ -1,28 +1,43 @@
-import type { Transaction } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
+import { readMark, writeMark } from '../../db/marks';
 import type { Masks } from '../../geo/cell';
-import type { Bounds, LatLon, Polygon, Viewport } from '../../geo/coordinates';
-import type { Live } from '../../live/live';
+import type { Bounds, Polygon, Viewport } from '../../geo/coordinates';
+import { ALL_FOG, isEmpty, surroundings, union, type WritableMasks } from '../../geo/masks';
+import { measureNewGround, PROBE_REACH_M, trailOf, type NewGround } from '../../geo/newGround';
+import { outline } from '../../geo/outline';
+import { createPyramid } from '../../geo/pyramid';
+import { samplesOf } from '../../geo/samples';
+import { uncover, type Lines } from '../../geo/uncover';
+import type { Background } from '../../live/background';
+import type { Changes } from '../../live/changes';
+import { createPacer } from '../../live/job';
+import { createLive, type Live } from '../../live/live';
+import type { KeyValueStore } from '../../services/keyValueStore';
 import type { Sql } from '../../services/sql';
+import type { System } from '../../services/system';
+import type { Eraser } from '../settings/eraser';
+import type { Towns } from '../towns/towns';
+import { createOverlay, type ActiveFog } from './activeFog';
+import { createCellCache } from './cellCache';
+import { readAllCleared, readCells } from './cellRows';
+import { splitClaims } from './claims';
+import { beginFogEdit, inBatches, type FogEdit } from './fogEdit';
+import { readMasks, walkIdsIn } from './maskRows';
+import { addOwner, earlierThan, findOwner, LAYER_START, type WalkRef } from './owners';
 
-type Lines = readonly (readonly LatLon[])[];
+export type { ActiveFog, NewGround, WalkRef };
 
-export interface NewGround {
-  newGroundM: number;
-  newCells: number;
-}
+const STAMP_MARK = 'fogStamp';
+const NOTHING_CLEARED = 'nothing cleared';
 
-/** Walks are ordered by start, then by id. */
-export interface WalkRef {
-  id: string;
-  startedAt: number;
-}
-
-/** The active walk's provisional clearing. */
-export interface ActiveFog {
-  /** Adds points to the current line, and returns the walk's totals so far. */
-  extend(points: readonly LatLon[]): NewGround;
-  breakLine(): void;
-  end(): void;
+interface Deps {
+  db: Database;
+  cellStore: KeyValueStore;
+  changes: Changes;
+  background: Background;
+  eraser: Pick<Eraser, 'register'>;
+  system: Pick<System, 'randomUuid'>;
+  towns: Pick<Towns, 'at' | 'remember'>;
 }
 
 /** The one writer of masks and cells. Its topic is 'fog'. */
@@ -37,10 +52,12 @@ export interface Fog {
   cleared(): Masks;
   /** What one walk or layer cleared. */
   masksOf(ownerId: string, sql?: Sql): Promise<Masks>;
+  /** Oldest first. Goes by cells, so it may name a walk that only came close. */
   walkIdsIn(bounds: Bounds, sql?: Sql): Promise<string[]>;
   beginActive(): ActiveFog;
 
   // Each returns the other walks whose new ground must be measured again.
+  /** Replaces whatever the walk cleared before. */
   putWalk(tx: Transaction, walk: WalkRef, lines: Lines): Promise<string[]>;
   /** Adds to the layer. Layers count as older than every walk. */
   putLayer(tx: Transaction, layerId: string, masks: Masks): Promise<string[]>;
@@ -49,6 +66,120 @@ export interface Fog {
   newGround(sql: Sql, walk: WalkRef, lines: Lines): Promise<NewGround>;
 }
 
-export function createFog(_deps: object) {
-  return {} as Fog;
+export function createFog({
+  db,
+  cellStore,
+  changes,
+  background,
+  eraser,
+  system,
+  towns,
+}: Deps): Fog {
+  const cache = createCellCache(cellStore);
+  const finished = createPyramid(cache.shelf);
+  const revision = createLive(0);
+  const overlay = createOverlay(finished.tile, () => revision.set(revision.get() + 1));
+  let cacheIsWhole = false;
+
+  // A transaction, queued before any walk can be, so that nothing changes under the rebuild.
+  const ready = db.transaction(async (tx) => {
+    const stamp = (await readMark<string>(tx, STAMP_MARK)) ?? NOTHING_CLEARED;
+    if (cache.stamp() !== stamp) await rebuildCache(tx, stamp);
+    cacheIsWhole = true;
+  });
+  // A database that won't open has a screen of its own.
+  background.run(() =>
+    db.ready.then(
+      () => ready,
+      () => undefined,
+    ),
+  );
+  ready.catch(() => undefined);
+
+  async function rebuildCache(sql: Sql, stamp: string) {
+    const pace = createPacer();
+    cache.empty();
+    await readAllCleared(sql, (masks) => {
+      finished.replace(masks);
+      finished.settle();
+      cache.save(null);
+      return pace();
+    });
+    cache.save(stamp);
+    overlay.finishedFogChanged();
+  }
+
+  eraser.register({
+    forget() {
+      cache.empty();
+      cache.save(NOTHING_CLEARED);
+      overlay.finishedFogChanged();
+    },
+  });
+
+  async function change(tx: Transaction, ownerId: string, make: (edit: FogEdit) => Promise<void>) {
+    const edit = beginFogEdit(tx, towns);
+    await make(edit);
+    if (edit.cleared.size > 0) {
+      // Random, since a counter would come round again after "Delete all data".
+      const stamp = system.randomUuid();
+      await writeMark(tx, STAMP_MARK, stamp);
+      tx.afterCommit(() => {
+        const changed = finished.replace(edit.cleared);
+        finished.settle();
+        cache.save(cacheIsWhole ? stamp : null);
+        if (changed) overlay.finishedFogChanged();
+      });
+    }
+    tx.afterCommit(() => changes.emit('fog'));
+    return (await edit.outdatedWalkIds()).filter((id) => id !== ownerId);
+  }
+
+  async function removeIfKnown(sql: Sql, edit: FogEdit, ownerId: string) {
+    const owner = await findOwner(sql, ownerId);
+    if (owner) await edit.remove(owner);
+  }
+
+  return {
+    ready,
+    revision,
+    outline: (viewport) => outline(overlay.tiles(), viewport),
+    cleared: cache.allCells,
+    masksOf: (ownerId, sql = db) => readMasks(sql, ownerId),
+    walkIdsIn: (bounds, sql = db) => walkIdsIn(sql, bounds),
+    beginActive: overlay.begin,
+
+    putWalk: (tx, walk, lines) =>
+      change(tx, walk.id, async (edit) => {
+        await removeIfKnown(tx, edit, walk.id);
+        await edit.add(await addOwner(tx, walk), uncover(lines), trailOf(samplesOf(lines)));
+      }),
+
+    putLayer: (tx, id, masks) =>
+      change(tx, id, async (edit) => {
+        const layer =
+          (await findOwner(tx, id)) ?? (await addOwner(tx, { id, startedAt: LAYER_START }));
+        for (const cells of inBatches([...masks.keys()])) {
+          const old = await readMasks(tx, id, cells);
+          const merged: WritableMasks = new Map();
+          for (const cell of cells) {
+            const mask = masks.get(cell)!;
+            if (!isEmpty(mask)) merged.set(cell, union(old.get(cell) ?? ALL_FOG, mask));
+          }
+          await edit.add(layer, merged, new Map());
+        }
+      }),
+
+    remove: (tx, ownerId) => change(tx, ownerId, (edit) => removeIfKnown(tx, edit, ownerId)),
+
+    async newGround(sql, walk, lines) {
+      const samples = samplesOf(lines);
+      const isEarlier = await earlierThan(sql, walk);
+      const near = surroundings(trailOf(samples), PROBE_REACH_M);
+      const before: WritableMasks = new Map();
+      for (const [id, cell] of await readCells(sql, near.keys()))
+        before.set(id, splitClaims(cell.firsts, isEarlier).cleared);
+      return measureNewGround(samples, before);
+    },
+  };
 }
