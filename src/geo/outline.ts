@@ -18,14 +18,23 @@ const BUSY_TILES = 120;
  * A map takes the shorter way round for each edge, so the world is three slabs, each under 180°
  * wide. They meet on tile edges, mostly at sea: at 22.5° W, 67.5° E and 180°.
  */
-const SLABS = [
-  { from: 0, to: 7 / 16 },
-  { from: 7 / 16, to: 11 / 16 },
-  { from: 11 / 16, to: 1 },
-];
+const SLABS = [slab(0, 7 / 16), slab(7 / 16, 11 / 16), slab(11 / 16, 1)];
 const SLAB_VERTICES = 5 * SLABS.length;
 
 type Ring = Polygon[number];
+
+/** `unbroken` is always the same object, which tells a map that it need not draw it again. */
+function slab(from: number, to: number) {
+  const [west, east] = [xToLon(from), xToLon(to)];
+  const ring: Ring = [
+    [west, -MAX_LAT],
+    [east, -MAX_LAT],
+    [east, MAX_LAT],
+    [west, MAX_LAT],
+    [west, -MAX_LAT],
+  ];
+  return { from, to, unbroken: [ring] };
+}
 
 /** The tiles under a viewport. `right` runs on past 180°. */
 function tilesUnder({ bounds }: Viewport, zoom: number, margin: number): TileBox {
@@ -78,17 +87,6 @@ function partIn(box: TileBox, slab: (typeof SLABS)[number]): TileBox | null {
   return left < right && box.top < box.bottom ? { ...box, left, right } : null;
 }
 
-function slabRing({ from, to }: (typeof SLABS)[number]): Ring {
-  const [west, east] = [xToLon(from), xToLon(to)];
-  return [
-    [west, -MAX_LAT],
-    [east, -MAX_LAT],
-    [east, MAX_LAT],
-    [west, MAX_LAT],
-    [west, -MAX_LAT],
-  ];
-}
-
 function toRings(holes: readonly Vertex[], box: TileBox): Ring[] {
   const pixel = 1 / (32 * 2 ** box.zoom);
   const west = xToLon(box.left * 32 * pixel);
@@ -103,7 +101,7 @@ function toRings(holes: readonly Vertex[], box: TileBox): Ring[] {
   return holes.map((first) => {
     const ring: Ring = [];
     for (let vertex: Vertex | null = first; vertex; vertex = vertex.next) {
-      const { x, y } = vertex;
+      const { x, y }: Vertex = vertex;
       const halfRow = (2 * y) | 0;
       const lat = halfRow === 2 * y ? (halfRowLats[halfRow] ||= latAt(y)) : latAt(y);
       ring.push([west + (x < HAIR ? HAIR : x > maxX ? maxX : x) * degrees, lat]);
@@ -140,7 +138,7 @@ function outlineAt(tileOf: TileOf, viewport: Viewport, zoom: number, maxVertices
       if (!holes && zoom > TOP_ZOOM) return null;
       const rings = drawn && holes ? toRings(holes, drawn.box) : [];
       for (const ring of rings) spare -= ring.length;
-      polygons.push([slabRing(slab), ...rings]);
+      polygons.push(rings.length > 0 ? slab.unbroken.concat(rings) : slab.unbroken);
     }
     bands.push(polygons);
   }

@@ -22,19 +22,17 @@ export function memoryShelf(beneath?: TileOf): Shelf & { cells: Masks } {
 }
 
 export const TOP_ZOOM = 4;
-const WIDE_PATCHES_FROM_EQUATOR = 0.5 - latToY(33);
 
-/**
- * How many of a pixel's four children must be clear. "Any" at every zoom would swallow missed
- * streets. The strict step comes a zoom sooner near the equator, where patches are so wide that
- * it would otherwise erase a lone walk.
- */
+// How many of a pixel's four children must be clear, at each zoom above the cells; after these, any.
+// "Any" throughout would swallow missed streets. Nearer the equator patches are wider, and the
+// strict steps start a zoom sooner, or they could erase a lone walk.
+const CHILDREN_NEEDED = [2, 3, 2];
+/** Up to 43°, ending on an edge that the tiles of all those zooms share. */
+const WIDE_PATCHES_FROM_EQUATOR = Math.ceil((0.5 - latToY(43)) * 1024) / 1024;
+
 function childrenNeeded(zoom: number, tileY: number): number {
-  if (zoom < CELL_ZOOM - 3) return 1;
-  // Decided for a whole tile two zooms up, so that no ground takes the strict step twice.
-  const y = ((tileY >> Math.max(0, zoom - (CELL_ZOOM - 2))) + 0.5) / 2 ** (CELL_ZOOM - 2);
-  const strictZoom = CELL_ZOOM - (Math.abs(y - 0.5) < WIDE_PATCHES_FROM_EQUATOR ? 1 : 2);
-  return zoom === strictZoom ? 3 : 2;
+  const wide = Math.abs((tileY + 0.5) / 2 ** zoom - 0.5) < WIDE_PATCHES_FROM_EQUATOR;
+  return CHILDREN_NEEDED[CELL_ZOOM - zoom - (wide ? 0 : 1)] ?? 1;
 }
 
 /** Two rows of 32 pixels as one row of 16. */
