@@ -1,5 +1,6 @@
-import type { Services } from '../../src/services/services';
+import { remembered, type World } from './world';
 
-export function clipboardStandIn(_world: object) {
-  return {} as NonNullable<Services['clipboard']>;
+export function clipboardStandIn({ memory }: World) {
+  const contents = remembered(memory, 'clipboard', '');
+  return { contents, copy: async (text: string) => contents.set(text) };
 }

@@ -1,1 +1,3 @@
-export type Clipboard = object;
+export interface Clipboard {
+  copy(text: string): Promise<void>;
+}
