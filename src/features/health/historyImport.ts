@@ -1,0 +1,187 @@
+import type { Database } from '../../db/database';
+import { readMark, writeMark } from '../../db/marks';
+import type { Changes } from '../../live/changes';
+import { createJob, type Work } from '../../live/job';
+import { createQueue } from '../../live/queue';
+import { HealthLocked, type HealthStore, type Workout } from '../../services/healthStore';
+import type { Clock } from '../../services/system';
+import { DAY_MS } from '../../time/localDate';
+import type { HeartRate } from '../heart-rate/heartRate';
+import type { Recorder } from '../recording/recorder';
+import type { Eraser } from '../settings/eraser';
+import type { Settings } from '../settings/settings';
+import type { WalkStore } from '../walks/walkStore';
+import type { Weather } from '../weather/weather';
+import { isNews, type ImportReport, type Outcome } from './importReport';
+import { routeOf, walkIdOf } from './workoutWalk';
+import { adoptWorkout } from './writeBack';
+
+const PAGE_SIZE = 50;
+const RECHECK_FOR_MS = 7 * DAY_MS;
+const CURSOR = 'healthImport';
+const REPORT = 'healthImportReport';
+
+interface Cursor {
+  anchor: string | null;
+  /** How far the import got while reading was seen to work. Refused reads move `anchor` too. */
+  provenAnchor: string | null;
+  /** A re-import, until it has reached the end, takes deleted and erased walks too. */
+  revive: boolean;
+}
+
+const START: Cursor = { anchor: null, provenAnchor: null, revive: false };
+
+export interface HistoryImportDeps {
+  db: Database;
+  changes: Changes;
+  clock: Clock;
+  eraser: Eraser;
+  settings: Settings;
+  recorder: Recorder;
+  walks: WalkStore;
+  heartRate: HeartRate;
+  weather: Weather;
+}
+
+/** iOS hides whether reading is allowed, but a carried iPhone always has recent steps. */
+export async function showsSteps(health: HealthStore, now: number) {
+  return (await health.stepsDuring({ startedAt: now - 7 * DAY_MS, endedAt: now })) > 0;
+}
+
+async function readContents(health: HealthStore, workout: Workout) {
+  try {
+    const route = routeOf(workout, await workout.fixes());
+    if (route.every(({ fixes }) => fixes.length === 0)) return 'no-route';
+    const [pulses, ...counts] = await Promise.all([
+      health.heartRateDuring(workout),
+      ...route.map((stretch) => health.stepsDuring(stretch)),
+    ]);
+    const steps = workout.own?.steps ?? Math.round(counts.reduce((sum, count) => sum + count, 0));
+    return { route, pulses, steps };
+  } catch (error) {
+    if (error instanceof HealthLocked) throw error;
+    return 'unreadable';
+  }
+}
+
+export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore) {
+  const { db, changes, clock, eraser, settings, recorder, walks, heartRate, weather } = deps;
+  const job = createJob<ImportReport>();
+
+  async function recheckUntil(workout: Workout, giveUpAt: number) {
+    if (giveUpAt > clock.now())
+      await db.run('INSERT OR IGNORE INTO workoutsToRecheck VALUES (?, ?)', [workout.id, giveUpAt]);
+  }
+
+  async function take(workout: Workout, revive: boolean): Promise<Outcome | 'later'> {
+    const id = walkIdOf(workout);
+    if (await walks.get(id)) return 'known';
+
+    // It may be a second recording of the active walk, which can be compared only once stored.
+    if (workout.endedAt > (recorder.active.get()?.startedAt ?? Infinity)) {
+      await recheckUntil(workout, clock.now() + RECHECK_FOR_MS);
+      return 'later';
+    }
+    const contents = await readContents(health, workout);
+    if (typeof contents === 'string') {
+      const from = contents === 'no-route' ? workout.endedAt : clock.now();
+      await recheckUntil(workout, from + RECHECK_FOR_MS);
+      return contents;
+    }
+    const { route, steps, pulses } = contents;
+    const result = await walks.add(
+      { id, source: 'imported', route, steps, healthSampleId: workout.id },
+      {
+        revive,
+        async alongside(tx) {
+          await heartRate.save(tx, id, pulses);
+          if (workout.weather) await weather.save(tx, id, workout.weather);
+          if (workout.own) await adoptWorkout(tx, id);
+        },
+      },
+    );
+    return 'added' in result ? 'imported' : result.refused;
+  }
+
+  /** Quietly takes workouts whose route came late, or that failed to open. */
+  async function recheck() {
+    const rows = await db.all<{ id: string; giveUpAt: number }>('SELECT * FROM workoutsToRecheck');
+    for (const { id, giveUpAt } of rows) {
+      const workout = await health.workout(id);
+      const outcome = workout && (await take(workout, false));
+      const hopeful =
+        (outcome === 'no-route' || outcome === 'unreadable') && giveUpAt > clock.now();
+      if (!hopeful && outcome !== 'later')
+        await db.run('DELETE FROM workoutsToRecheck WHERE id = ?', [id]);
+    }
+  }
+
+  async function plan() {
+    const cursor = (await readMark<Cursor>(db, CURSOR)) ?? START;
+    const proven = await showsSteps(health, clock.now());
+    const since = cursor.revive ? 0 : ((await eraser.erasedAt()) ?? 0);
+    const anchor = proven ? cursor.provenAnchor : cursor.anchor;
+    const total = await health.countWorkouts({ anchor, since });
+    return { cursor: { ...cursor, anchor }, proven, since, total };
+  }
+
+  async function importPages(
+    { cursor, proven, since, total }: Awaited<ReturnType<typeof plan>>,
+    requested: boolean,
+    { report, checkpoint }: Work,
+  ) {
+    const result: ImportReport = { requested, counts: {} };
+    let done = 0;
+    for (;;) {
+      const page = await health.workouts({ anchor: cursor.anchor, since }, PAGE_SIZE);
+      if (page.workouts.length === 0) break;
+      for (const workout of page.workouts) {
+        report(done++, Math.max(total, done));
+        await checkpoint();
+        const outcome = await take(workout, cursor.revive);
+        if (outcome !== 'later') result.counts[outcome] = (result.counts[outcome] ?? 0) + 1;
+      }
+      cursor.anchor = page.anchor;
+      if (proven) cursor.provenAnchor = page.anchor;
+      await writeMark(db, CURSOR, cursor);
+    }
+    if (cursor.revive) await writeMark(db, CURSOR, { ...cursor, revive: false });
+    if (isNews(result)) await writeMark(db, REPORT, result);
+    settings.update({ importDoneAt: clock.now() });
+    changes.emit('health');
+    return result;
+  }
+
+  const enqueue = createQueue();
+  let turn = 0;
+
+  function run(how: 'automatic' | 'requested' | 'afresh') {
+    const ownTurn = turn;
+    return enqueue(async () => {
+      await recorder.ready;
+      if (how === 'afresh') await writeMark(db, CURSOR, { ...START, revive: true });
+      await recheck();
+      const next = await plan();
+      const idle = how === 'automatic' && next.total === 0 && !next.cursor.revive;
+      if (!idle && turn === ownTurn)
+        await job.run((work) => importPages(next, how !== 'automatic', work));
+    });
+  }
+
+  /** Also drops the runs that were waiting behind this one. */
+  async function cancel() {
+    turn++;
+    await job.cancel();
+    await enqueue(async () => undefined);
+  }
+
+  eraser.register({ stop: cancel, forget: job.dismiss });
+
+  return {
+    state: job.state,
+    dismiss: job.dismiss,
+    run,
+    cancel,
+    lastReport: () => readMark<ImportReport>(db, REPORT),
+  };
+}

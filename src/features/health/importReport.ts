@@ -1,0 +1,37 @@
+import { counted, formatCount } from '../../text/format';
+import type { Refusal } from '../walks/walkStore';
+
+export type Outcome = 'imported' | 'unreadable' | Refusal;
+
+export interface ImportReport {
+  /** The user asked for this import, and so hears of it even if it found nothing. */
+  requested: boolean;
+  counts: Partial<Record<Outcome, number>>;
+}
+
+const SKIP_REASONS: Record<Exclude<Outcome, 'imported'>, string> = {
+  known: 'already on your map',
+  duplicate: 'recorded twice',
+  deleted: 'that you deleted',
+  'no-route': 'with no route',
+  unreadable: 'that Health couldn’t open',
+};
+
+export const HOW_TO_ALLOW =
+  'In the Health app, tap your picture, then Apps, then Walk Tracking Map, and turn everything on.';
+
+export const isNews = ({ requested, counts }: ImportReport) =>
+  requested || !!counts.imported || !!counts.unreadable;
+
+export function describeImport({ counts }: ImportReport): { title: string; message?: string } {
+  const skipped = Object.entries(SKIP_REASONS).flatMap(([outcome, reason]) => {
+    const count = counts[outcome as Outcome];
+    return count ? [`${formatCount(count)} ${reason}`] : [];
+  });
+  if (!counts.imported && skipped.length === 0)
+    return { title: 'No walks found', message: `Expected some? ${HOW_TO_ALLOW}` };
+  return {
+    title: counts.imported ? `Imported ${counted(counts.imported, 'walk')}` : 'No new walks',
+    message: skipped.length > 0 ? `Skipped ${skipped.join(', ')}.` : undefined,
+  };
+}
