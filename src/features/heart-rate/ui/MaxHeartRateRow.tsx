@@ -1,3 +1,13 @@
+import { NumberPreferenceRow } from '../../settings/ui/NumberPreferenceRow';
+
 export function MaxHeartRateRow() {
-  return null;
+  return (
+    <NumberPreferenceRow
+      name="maxHr"
+      icon="heart"
+      title="Maximum heart rate"
+      label="Beats a minute"
+      advice="It sets the zones of every walk, past ones too. 220 minus your age is a rough guide."
+    />
+  );
 }
