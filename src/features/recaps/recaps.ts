@@ -40,6 +40,10 @@ interface Deps {
 const fileStem = ({ period, dates }: Recap) =>
   `recap-${dates.from.slice(0, period === 'year' ? 4 : 7)}`;
 
+type Pause = Work['checkpoint'];
+
+export type Recaps = ReturnType<typeof createRecaps>;
+
 export function createRecaps(deps: Deps) {
   const { files, videoEncoder, walks, towns, media, sharing, pro } = deps;
   const job = createShareJob(deps);
@@ -80,17 +84,17 @@ export function createRecaps(deps: Deps) {
       };
     },
 
-    exportPoster: (recap: Recap, drawPng: (work: Work) => Promise<Uint8Array>) =>
-      exportOne(recap, async (work) => {
+    exportPoster: (recap: Recap, drawPng: (pause: Pause) => Promise<Uint8Array>) =>
+      exportOne(recap, async ({ checkpoint }) => {
         const name = `${fileStem(recap)}.png`;
-        const uri = await writeWhole(files, 'cache', name, await drawPng(work));
+        const uri = await writeWhole(files, 'cache', name, await drawPng(checkpoint));
         return { uri, name, mimeType: 'image/png' };
       }),
 
     /** `drawFrames` hands over each frame before it draws the next, so only one is ever held. */
     exportVideo: (
       recap: Recap,
-      drawFrames: (addFrame: (pixels: Uint8Array) => Promise<void>) => Promise<void>,
+      drawFrames: (pause: Pause, addFrame: (pixels: Uint8Array) => Promise<void>) => Promise<void>,
     ) =>
       exportOne(recap, async ({ report, checkpoint }) => {
         if (!videoEncoder) throw new Error('This phone can’t make videos.');
@@ -98,7 +102,7 @@ export function createRecaps(deps: Deps) {
         const writer = await videoEncoder.begin(name, VIDEO);
         let done = 0;
         try {
-          await drawFrames(async (pixels) => {
+          await drawFrames(checkpoint, async (pixels) => {
             await writer.addFrame(pixels);
             // Each report draws the screen again, which costs more than a frame does.
             if (++done % 6 === 0) report(done, frameCount(recap));

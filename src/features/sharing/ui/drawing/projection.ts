@@ -1,0 +1,52 @@
+import {
+  centreOf,
+  wrapLon,
+  type Bounds,
+  type LatLon,
+  type Viewport,
+} from '../../../../geo/coordinates';
+import {
+  EARTH_RADIUS_M,
+  latToY,
+  RADIANS,
+  TILE_POINTS,
+  yToLat,
+  zoomToFit,
+} from '../../../../geo/mercator';
+import type { Point } from './pen';
+
+const MARGIN = 0.1;
+/** Closer than this, a short walk would be one fat blot. */
+const LEAST_WIDTH_M = 700;
+
+export type Projection = ReturnType<typeof project>;
+
+/** Fits the bounds into a frame, with a margin, north up. */
+export function project(bounds: Bounds, { width, height }: { width: number; height: number }) {
+  const centre = centreOf(bounds);
+  const centreY = (latToY(bounds.north) + latToY(bounds.south)) / 2;
+  const worldM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(yToLat(centreY) * RADIANS);
+  const margins = 2 * MARGIN * Math.min(width, height);
+  const zoom = Math.min(
+    zoomToFit(bounds, width - margins, height - margins),
+    Math.log2((width * worldM) / LEAST_WIDTH_M / TILE_POINTS),
+  );
+  const world = TILE_POINTS * 2 ** zoom;
+  const viewport: Viewport = {
+    zoom,
+    bounds: {
+      west: wrapLon(centre.lon - (180 * width) / world),
+      east: wrapLon(centre.lon + (180 * width) / world),
+      north: yToLat(centreY - height / 2 / world),
+      south: yToLat(centreY + height / 2 / world),
+    },
+  };
+  return {
+    viewport,
+    unitsPerM: world / worldM,
+    pointOf: ({ lat, lon }: LatLon): Point => ({
+      x: width / 2 + (wrapLon(lon - centre.lon) / 360) * world,
+      y: height / 2 + (latToY(lat) - centreY) * world,
+    }),
+  };
+}
