@@ -1,17 +1,18 @@
 import { wrapLon, type LatLon } from '../../geo/coordinates';
 import { EARTH_RADIUS_M, RADIANS } from '../../geo/mercator';
 import { greatCircleM } from '../../geo/sphere';
+import { CLEAR_RADIUS_M, type Lines } from '../../geo/uncover';
 
 export const PRIVACY_RADIUS_M = 200;
-/** A route clears fog for 20 m around, and that must stay outside the circle too. */
-const CUT_RADIUS_M = PRIVACY_RADIUS_M + 20;
+/** The fog that a route clears must stay outside the circle too. */
+const CUT_RADIUS_M = PRIVACY_RADIUS_M + CLEAR_RADIUS_M;
 const STEP_M = 12;
 const M_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** A route as pictures show it: positions alone, a dozen metres apart. */
-export type Trace = readonly (readonly LatLon[])[];
+export type Trace = Lines;
 
-export function traceOf(lines: Trace): Trace {
+export function traceOf(lines: Lines): Trace {
   return lines
     .filter((line) => line.length > 0)
     .map((line) => {

@@ -10,7 +10,6 @@ type SkiaLibrary = Pick<
   | 'BlendMode'
   | 'ClipOp'
   | 'ColorType'
-  | 'FillType'
   | 'FilterMode'
   | 'MipmapMode'
   | 'PaintStyle'

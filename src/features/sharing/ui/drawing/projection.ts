@@ -1,10 +1,4 @@
-import {
-  centreOf,
-  wrapLon,
-  type Bounds,
-  type LatLon,
-  type Viewport,
-} from '../../../../geo/coordinates';
+import { centreOf, wrapLon, type Bounds, type LatLon } from '../../../../geo/coordinates';
 import {
   EARTH_RADIUS_M,
   latToY,
@@ -32,17 +26,8 @@ export function project(bounds: Bounds, { width, height }: { width: number; heig
     Math.log2((width * worldM) / LEAST_WIDTH_M / TILE_POINTS),
   );
   const world = TILE_POINTS * 2 ** zoom;
-  const viewport: Viewport = {
-    zoom,
-    bounds: {
-      west: wrapLon(centre.lon - (180 * width) / world),
-      east: wrapLon(centre.lon + (180 * width) / world),
-      north: yToLat(centreY - height / 2 / world),
-      south: yToLat(centreY + height / 2 / world),
-    },
-  };
   return {
-    viewport,
+    zoom,
     unitsPerM: world / worldM,
     pointOf: ({ lat, lon }: LatLon): Point => ({
       x: width / 2 + (wrapLon(lon - centre.lon) / 360) * world,
