@@ -21,7 +21,7 @@ export function storedFixes(fixes: readonly Fix[]): Fix[] {
       t: Math.round(t),
       lat: roundTo(lat, UNITS_PER_DEGREE),
       lon: roundTo(lon, UNITS_PER_DEGREE),
-      accuracyM: accuracyM === null ? null : Math.min(MAX_METRES, Math.ceil(accuracyM)),
+      accuracyM: accuracyM === null ? null : Math.min(MAX_METRES, Math.ceil(accuracyM) + 0),
       altitudeM:
         altitudeM !== null && Math.abs(altitudeM) <= MAX_METRES
           ? roundTo(altitudeM, UNITS_PER_ALTITUDE_M)

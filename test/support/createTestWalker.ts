@@ -3,7 +3,6 @@ import { createWalker, type Walker, type WalkerOptions } from '../../dev/stand-i
 
 export { shifted } from '../../dev/stand-ins/gpsNoise';
 export * from '../../dev/stand-ins/node/paths';
-export { HOME, START_AT } from '../../dev/stand-ins/node/phone';
 
 export type TestWalker = Walker;
 

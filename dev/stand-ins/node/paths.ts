@@ -3,7 +3,10 @@ import { RADIANS } from '../../../src/geo/mercator';
 import type { Fix, Route, RouteSource } from '../../../src/geo/route';
 import { greatCircleM } from '../../../src/geo/sphere';
 import { createGpsNoise, shifted } from '../gpsNoise';
-import { HOME, START_AT } from './phone';
+
+/** Neubrandenburg's market square, on a Wednesday morning. */
+export const HOME: LatLon = { lat: 53.5574, lon: 13.261 };
+export const START_AT = Date.parse('2026-06-10T08:00:00Z');
 
 /** The corners of a way to walk. */
 export type Path = LatLon[];

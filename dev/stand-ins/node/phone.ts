@@ -15,11 +15,8 @@ import { nodeFiles } from './files';
 import { manualClock } from './manualClock';
 import { memoryCloud } from './memoryCloud';
 import { memoryStore } from './memoryStore';
+import { HOME, START_AT } from './paths';
 import { nodeTileSource } from './tileSource';
-
-/** Neubrandenburg's market square, on a Wednesday morning. */
-export const HOME: LatLon = { lat: 53.5574, lon: 13.261 };
-export const START_AT = Date.parse('2026-06-10T08:00:00Z');
 
 export interface PhoneOptions {
   now?: number;

@@ -35,6 +35,9 @@ export const walks = `
 
   CREATE TABLE routes (walkId TEXT PRIMARY KEY, packed BLOB NOT NULL);
 
+  -- Walks whose new ground is yet to be measured again.
+  CREATE TABLE outdatedWalks (walkId TEXT PRIMARY KEY);
+
   CREATE TABLE activeFixes (
     t INTEGER PRIMARY KEY,
     lat REAL NOT NULL,

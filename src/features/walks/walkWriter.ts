@@ -4,14 +4,13 @@ import { trackOf } from '../../geo/filter/filter';
 import { packRoute } from '../../geo/packedRoute';
 import type { Route, Track } from '../../geo/route';
 import { thumbnailOf } from '../../geo/thumbnail';
-import type { Changes } from '../../live/changes';
 import { createSignal } from '../../live/signal';
 import { localDate } from '../../time/localDate';
-import type { Fog } from '../fog/fog';
 import type { Towns } from '../towns/towns';
 import { spanOf } from './duplicates';
+import { createNewGroundUpdates, type NewGroundDeps } from './newGroundUpdates';
 import type { Walk } from './walk';
-import { putWalk, readRoute, readWalk, updateWalk } from './walkRows';
+import { putWalk, readRoute, updateWalk } from './walkRows';
 
 /** `merged` came from iCloud or a backup, or is the app's own tidying. */
 export type WalkCause = 'recorded' | 'imported' | 'edited' | 'merged';
@@ -38,21 +37,20 @@ type WalkFacts = Pick<
   keyof typeof UNTOUCHED | 'id' | 'source' | 'utcOffsetMin' | 'importId' | 'createdAt' | 'updatedAt'
 >;
 
-type Hook<T> = (tx: Transaction, subject: T) => Promise<void>;
+type Hook = (tx: Transaction, event: WalkEvent) => Promise<void>;
 
-export interface WriterDeps {
-  changes: Changes;
+export interface WriterDeps extends NewGroundDeps {
   towns: Towns;
-  fog: Fog;
 }
 
 export type WalkWriter = ReturnType<typeof createWalkWriter>;
 
 /** The one path from a route to its figures and fog, whether recorded, imported or merged. */
-export function createWalkWriter({ changes, towns, fog }: WriterDeps) {
+export function createWalkWriter(deps: WriterDeps) {
+  const { changes, towns, fog } = deps;
+  const { remeasureNewGround, onNewGround } = createNewGroundUpdates(deps);
   const events = createSignal<WalkEvent>();
-  const writeHooks: Hook<WalkEvent>[] = [];
-  const newGroundHooks: Hook<Walk>[] = [];
+  const writeHooks: Hook[] = [];
 
   const notify = (tx: Transaction) => tx.afterCommit(() => changes.emit('walks'));
 
@@ -65,18 +63,6 @@ export function createWalkWriter({ changes, towns, fog }: WriterDeps) {
   async function update(tx: Transaction, id: string, fields: Partial<Walk>) {
     await updateWalk(tx, id, fields);
     notify(tx);
-  }
-
-  async function remeasureNewGround(tx: Transaction, ids: readonly string[]) {
-    for (const id of ids) {
-      const walk = await readWalk(tx, id);
-      if (!walk) continue;
-      const ground = await fog.newGround(tx, walk, trackOf(await readRoute(tx, id), walk).lines);
-      const { newGroundM, newCells } = ground;
-      if (newGroundM === walk.newGroundM && newCells === walk.newCells) continue;
-      await update(tx, id, { newGroundM, newCells });
-      for (const hook of newGroundHooks) await hook(tx, { ...walk, newGroundM, newCells });
-    }
   }
 
   async function measure(tx: Transaction, facts: WalkFacts, route: Route) {
@@ -112,8 +98,8 @@ export function createWalkWriter({ changes, towns, fog }: WriterDeps) {
 
   return {
     events,
-    onWrite: (hook: Hook<WalkEvent>) => void writeHooks.push(hook),
-    onNewGround: (hook: Hook<Walk>) => void newGroundHooks.push(hook),
+    onWrite: (hook: Hook) => void writeHooks.push(hook),
+    onNewGround,
     update,
     remeasureNewGround,
     async add(tx: Transaction, facts: WalkFacts, route: Route, cause: WalkCause) {

@@ -2,45 +2,53 @@ import type { Fix } from '../route';
 import { greatCircleM } from '../sphere';
 import { secondsBetween, type Stage } from './stage';
 
-const UNSTATED_ACCURACY_M = 3;
-const STRIDE = { perAccuracy: 1.5, minM: 5, maxM: 25 };
-const REST = { perAccuracy: 3.5, minM: 15, maxM: 60, maxSpeedMps: 0.4 };
+/** The least move that stands out from a receiver's jitter. */
+const STRIDE = { perAccuracy: 1.5, minM: 5, maxM: 20 };
+const MIN_WALKING_MPS = 0.5;
+/** A rest ends with this many strides at walking pace. */
+const STRIDES_TO_WAKE = 4;
+/** Slower progress still counts, in straight pieces of this many strides. */
+const STRIDES_TO_CREEP = 5;
 
-const reachM = (fix: Fix, { perAccuracy, minM, maxM }: typeof STRIDE) =>
-  Math.min(maxM, Math.max(minM, perAccuracy * (fix.accuracyM ?? UNSTATED_ACCURACY_M)));
+function strideM(a: Fix, b: Fix) {
+  const accuracyM = Math.max(a.accuracyM ?? 0, b.accuracyM ?? 0);
+  return Math.min(STRIDE.maxM, Math.max(STRIDE.minM, STRIDE.perAccuracy * accuracyM));
+}
 
-/**
- * Keeps a fix once it lies a stride from the last kept one, so that jitter adds no length. A walker
- * who takes too long over a stride is resting, and must leave a wider circle to be moving again.
- */
+/** Keeps a fix only once it shows real progress, so that jitter and standing add no length. */
 export function withoutDrift(next: Stage): Stage {
   let anchor: Fix | null = null;
   let latest: Fix | null = null;
-  let [moved, resting, afterJump] = [false, false, false];
+  /** Set during a rest: the recent fix from which the pace is judged. */
+  let restFix: Fix | null = null;
+  let [moved, afterJump] = [false, false];
 
   return {
     add(fix) {
       latest = fix;
       anchor ??= fix;
-      const reach = resting ? REST : STRIDE;
-      const neededM = Math.max(reachM(anchor, reach), reachM(fix, reach));
-      if (greatCircleM(anchor, fix) < neededM) {
-        resting ||= secondsBetween(anchor, fix) * REST.maxSpeedMps > neededM;
-        return;
+      const stride = strideM(anchor, fix);
+      const from = restFix ?? anchor;
+      const neededM = restFix ? STRIDES_TO_WAKE * stride : stride;
+      const atWalkingPaceM = secondsBetween(from, fix) * MIN_WALKING_MPS;
+
+      if (greatCircleM(from, fix) >= Math.max(neededM, atWalkingPaceM)) restFix = null;
+      else {
+        if (atWalkingPaceM > neededM) restFix = fix;
+        if (!restFix || greatCircleM(anchor, fix) < STRIDES_TO_CREEP * stride) return;
       }
       if (!moved) next.add(anchor);
       next.add(fix);
       anchor = fix;
       moved = true;
-      resting = false;
     },
     end(jumped) {
-      if (moved && !resting && latest && latest !== anchor) next.add(latest);
+      if (moved && !restFix && latest && latest !== anchor) next.add(latest);
       // A spot that was only jumped to or from is a stale or stray position.
       if (!moved && anchor && !jumped && !afterJump) next.add(anchor);
       next.end(jumped);
-      anchor = latest = null;
-      moved = resting = false;
+      anchor = latest = restFix = null;
+      moved = false;
       afterJump = jumped;
     },
   };

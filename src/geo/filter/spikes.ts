@@ -34,7 +34,8 @@ export function withoutSpikes(next: Stage): Stage {
     if (!origin) return pass(fix);
     const last = held[held.length - 1] ?? origin;
     const stepM = greatCircleM(last, fix);
-    if (stepM > MIN_LEAP_M && stepM > MAX_FOOT_SPEED_MPS * secondsBetween(last, fix)) {
+    const fast = stepM > MAX_FOOT_SPEED_MPS * secondsBetween(last, fix);
+    if (fast && (leaps.count > 0 || stepM > MIN_LEAP_M)) {
       leaps.count++;
       leaps.longestM = Math.max(leaps.longestM, stepM);
       leaps.lat += fix.lat - last.lat;

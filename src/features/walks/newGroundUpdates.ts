@@ -1,0 +1,74 @@
+import { first, type Database, type Transaction } from '../../db/database';
+import { trackOf } from '../../geo/filter/filter';
+import type { Background } from '../../live/background';
+import type { Changes } from '../../live/changes';
+import { createPacer } from '../../live/job';
+import type { Sql } from '../../services/sql';
+import type { Fog } from '../fog/fog';
+import type { Walk } from './walk';
+import { readRoute, readWalk, updateWalk } from './walkRows';
+
+/** An import that runs newest first outdates the same walks again and again, so more must wait. */
+const MAX_AT_ONCE = 4;
+
+export interface NewGroundDeps {
+  db: Database;
+  changes: Changes;
+  background: Background;
+  fog: Fog;
+}
+
+type Hook = (tx: Transaction, walk: Walk) => Promise<void>;
+
+/** Measures a walk's new ground again after what came before it has changed. */
+export function createNewGroundUpdates({ db, changes, background, fog }: NewGroundDeps) {
+  const hooks: Hook[] = [];
+  let catchingUp = false;
+
+  async function measure(tx: Transaction, id: string) {
+    const walk = await readWalk(tx, id);
+    if (!walk) return;
+    const { lines } = trackOf(await readRoute(tx, id), walk);
+    const { newGroundM, newCells } = await fog.newGround(tx, walk, lines);
+    if (newGroundM === walk.newGroundM && newCells === walk.newCells) return;
+    await updateWalk(tx, id, { newGroundM, newCells });
+    tx.afterCommit(() => changes.emit('walks'));
+    for (const hook of hooks) await hook(tx, { ...walk, newGroundM, newCells });
+  }
+
+  const nextOutdated = (sql: Sql) =>
+    first<{ walkId: string }>(sql, 'SELECT walkId FROM outdatedWalks ORDER BY rowid LIMIT 1');
+
+  async function catchUp() {
+    if (catchingUp) return;
+    catchingUp = true;
+    try {
+      const pace = createPacer();
+      for (let next; (next = await nextOutdated(db)); await pace()) {
+        const { walkId } = next;
+        await db.transaction(async (tx) => {
+          await tx.run('DELETE FROM outdatedWalks WHERE walkId = ?', [walkId]);
+          await measure(tx, walkId);
+        });
+      }
+    } finally {
+      catchingUp = false;
+    }
+  }
+
+  background.run(catchUp);
+
+  return {
+    onNewGround: (hook: Hook) => void hooks.push(hook),
+    async remeasureNewGround(tx: Transaction, ids: readonly string[]) {
+      if (ids.length <= MAX_AT_ONCE) {
+        for (const id of ids) await measure(tx, id);
+        return;
+      }
+      await tx.run('INSERT OR IGNORE INTO outdatedWalks (walkId) SELECT value FROM json_each(?)', [
+        JSON.stringify(ids),
+      ]);
+      tx.afterCommit(() => background.run(catchUp));
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest';
+import { createGpsNoise, shifted } from '../../../dev/stand-ins/gpsNoise';
+import { greatCircleM } from '../sphere';
+import { createFilter, trackOf, uncut } from './filter';
+
+const START = { lat: 48.2, lon: 16.37 };
+
+/** Eastward, as `[seconds, metres a second]` for each leg. */
+function journey(legs, { noiseM = 0, everyS = 1, from = START } = {}) {
+  const addNoise = createGpsNoise(7);
+  const speeds = [0, ...legs.flatMap(([seconds, speed]) => Array(seconds).fill(speed))];
+  let eastM = 0;
+  return speeds
+    .map((speed, second) => {
+      const t = second * 1000;
+      const position = addNoise({ t, ...shifted(from, (eastM += speed), 0) }, noiseM);
+      return { t, ...position, accuracyM: Math.max(4, noiseM), altitudeM: null };
+    })
+    .filter((_, second) => second % everyS === 0);
+}
+
+const measure = (fixes, options?) =>
+  trackOf([{ source: 'phone', startedAt: 0, endedAt: fixes.at(-1).t, fixes }], options);
+
+const displaced = (fixes, from, count, northM) =>
+  fixes.map((fix, i) =>
+    i >= from && i < from + count ? { ...fix, ...shifted(fix, 0, northM) } : fix,
+  );
+
+const farthestOffM = ({ lines }) =>
+  Math.max(...lines.flat().map((fix) => greatCircleM(fix, { ...fix, lat: START.lat })));
+
+describe('on foot', () => {
+  test.each([
+    { pace: 'a shuffle', speed: 0.3 },
+    { pace: 'a walk', speed: 1.4 },
+    { pace: 'a fast run', speed: 5.5 },
+  ])('$pace measures within 5% at 5 m of noise', ({ speed }) => {
+    const track = measure(journey([[3600, speed]], { noiseM: 5 }));
+    expect(Math.abs(track.distanceM / (3600 * speed) - 1)).toBeLessThan(0.05);
+    expect(track).toMatchObject({ vehicleM: 0, lines: { length: 1 } });
+  });
+
+  test.each([5, 12])('an hour of standing at %i m of noise adds next to nothing', (noiseM) => {
+    expect(measure(journey([[3600, 0]], { noiseM })).distanceM).toBeLessThan(50);
+  });
+
+  test('a sprint is no ride', () => {
+    const track = measure(
+      journey([
+        [60, 3],
+        [12, 8],
+        [60, 3],
+      ]),
+    );
+    expect(track.vehicleM).toBe(0);
+    expect(track.distanceM).toBeCloseTo(456, 0);
+  });
+
+  test('a tunnel counts at its straight length', () => {
+    const fixes = journey([[600, 1.4]]).filter(({ t }) => t < 100_000 || t > 400_000);
+    expect(measure(fixes).distanceM).toBeCloseTo(840, 0);
+  });
+
+  test('crossing ±180° is a step like any other', () => {
+    const fixes = journey([[600, 1.4]], { from: { lat: -16.8, lon: 179.997 } });
+    expect(measure(fixes).distanceM).toBeCloseTo(840, 0);
+  });
+
+  test('the live line trails the walker by no more than a stride', () => {
+    const filter = createFilter({});
+    journey([[100, 1.4]]).forEach(filter.add);
+    expect(filter.result.distanceM).toBeGreaterThan(133);
+  });
+});
+
+describe('bad fixes', () => {
+  test.each([
+    { fault: 'a spike', from: 30, count: 1, northM: 60, everyS: 1 },
+    { fault: 'a spike between sparse fixes', from: 30, count: 1, northM: 150, everyS: 10 },
+    { fault: 'a spike that lasts 20 s', from: 30, count: 20, northM: 300, everyS: 1 },
+    { fault: 'a stale position at the start', from: 0, count: 3, northM: 2000, everyS: 1 },
+    { fault: 'a spike at the very end', from: 600, count: 1, northM: 80, everyS: 1 },
+  ])('$fault adds no distance and no point', ({ from, count, northM, everyS }) => {
+    const track = measure(displaced(journey([[600, 1.4]], { everyS }), from, count, northM));
+    expect(Math.abs(track.distanceM - 840)).toBeLessThan(5);
+    expect(track.vehicleM).toBe(0);
+    expect(farthestOffM(track)).toBeLessThan(1);
+  });
+
+  test('a jump that stays breaks the line', () => {
+    const track = measure(displaced(journey([[600, 1.4]]), 300, Infinity, 70));
+    expect(track.lines).toHaveLength(2);
+    expect(track.distanceM).toBeLessThan(840);
+  });
+
+  test('30 m is the worst accuracy that is used', () => {
+    const at = (accuracyM) => measure(journey([[100, 1.4]]).map((fix) => ({ ...fix, accuracyM })));
+    expect(at(30).distanceM).toBeCloseTo(140, 0);
+    expect(at(31).lines).toEqual([]);
+  });
+});
+
+describe('a ride', () => {
+  const bus = [
+    [300, 1.4],
+    [60, 10],
+    [45, 0],
+    [20, 4],
+    [60, 10],
+    [300, 1.4],
+  ];
+
+  test.each([1, 5])('is left out with its red lights and queues, a fix every %i s', (everyS) => {
+    const track = measure(journey(bus, { everyS }));
+    expect(track.vehicleM).toBeCloseTo(1280, 0);
+    expect(Math.abs(track.distanceM - 840)).toBeLessThan(10);
+    expect(track.lines.flat().filter(({ t }) => t > 300_000 && t < 485_000)).toEqual([]);
+  });
+
+  test('can be counted anyway', () => {
+    const track = measure(journey(bus), { countVehicle: true });
+    expect(track.distanceM).toBeCloseTo(2120, 0);
+    expect(track.vehicleM).toBeCloseTo(1280, 0);
+  });
+
+  test('underground, with no fix at all, is found from the gap', () => {
+    const fixes = journey([
+      [300, 1.4],
+      [300, 12],
+      [300, 1.4],
+    ]);
+    const track = measure(fixes.filter(({ t }) => t <= 300_000 || t >= 600_000));
+    expect(track.vehicleM).toBeCloseTo(3600, 0);
+  });
+});
+
+test('cuts take their time and distance out, overlapping or not', () => {
+  const range = (fromS, toS) => ({ startedAt: fromS * 1000, endedAt: toS * 1000 });
+  const cuts = [range(250, 400), range(0, 100), range(200, 300), range(550, 900)];
+  expect(uncut(range(0, 600), cuts)).toEqual([range(100, 200), range(400, 550)]);
+
+  const track = measure(journey([[600, 1.4]]), { cuts });
+  expect(track.durationS).toBe(250);
+  expect(track.distanceM).toBeCloseTo(350, 0);
+});
