@@ -1,0 +1,3 @@
+import type { Subject } from '../simulator/subject';
+
+export const wristSubject: Subject = {};
