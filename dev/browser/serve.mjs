@@ -13,6 +13,7 @@ const VENDOR_FILES = [
   'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
   'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
   'node_modules/maplibre-gl/dist/maplibre-gl.css',
+  'node_modules/heic-to/dist/iife/heic-to.js',
 ];
 
 function isFree(port) {
@@ -38,8 +39,15 @@ const cli = join(root, 'node_modules/expo/bin/cli');
 const args = ['start', here, '--localhost', '--port', String(port), ...process.argv.slice(2)];
 const expo = spawn(process.execPath, [cli, ...args], {
   stdio: ['ignore', 'inherit', 'inherit'],
-  // Unless headless, Expo tries to download a debugger for phones, even offline.
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    // The root's tsconfig.json covers this folder.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+    // Otherwise Expo tries to download a debugger for phones, even offline.
+    EXPO_UNSTABLE_HEADLESS: '1',
+  },
 });
 expo.on('exit', (code) => process.exit(code ?? 0));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));

@@ -1,8 +1,7 @@
+import { browserMedia } from '../media/browserMedia';
 import type { Phone } from '../simulator/phone';
 import type { Subject } from '../simulator/subject';
 
-export function mediaServices(_phone: Phone) {
-  return {};
-}
+export const mediaServices = (phone: Phone) => browserMedia(phone.standIns);
 
 export const mediaSubject: Subject = {};
