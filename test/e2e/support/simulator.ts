@@ -39,7 +39,7 @@ export function driveSimulator(page: Page) {
     return panel.getByRole('region', { name: title, exact: true });
   }
 
-  const mapDrawn = () => expect(page.locator('.map-canvas')).toHaveAttribute('aria-busy', 'false');
+  const mapDrawn = () => page.locator('.map-canvas[aria-busy="false"]').waitFor();
 
   return {
     panel,
