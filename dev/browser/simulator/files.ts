@@ -18,7 +18,17 @@ function nullIfMissing(error: unknown) {
 /** One phone's files. Their URIs are blob URLs, which last until the page reloads. */
 export function browserFiles(phoneName: string): Files {
   const uris = new Map<string, string>();
+  const unfinished = new Set<{ folder: Folder; name: string; stream: WritableStream }>();
   const opened = new Map<string, File>();
+
+  /** A cancelled job never closes its writer, and the browser won't remove a file that has one. */
+  async function abandon(folder: Folder, name?: string) {
+    for (const write of unfinished)
+      if (write.folder === folder && write.name === (name ?? write.name)) {
+        unfinished.delete(write);
+        await write.stream.abort();
+      }
+  }
 
   async function uriOf(folder: Folder, name: string) {
     const directory = await folderAt(phoneName, folder);
@@ -33,11 +43,15 @@ export function browserFiles(phoneName: string): Files {
   return {
     uriOf,
     async create(folder, name) {
+      await abandon(folder, name);
       const directory = await folderAt(phoneName, folder);
       const stream = await (await directory.getFileHandle(name, { create: true })).createWritable();
+      const write = { folder, name, stream };
+      unfinished.add(write);
       return {
         write: (bytes) => stream.write(bytes.slice()),
         async close() {
+          unfinished.delete(write);
           await stream.close();
           // A blob URL stands for the file as it was.
           uris.delete(`${folder}/${name}`);
@@ -51,9 +65,11 @@ export function browserFiles(phoneName: string): Files {
       return sourceOf(await (await fetch(uri)).blob(), uri.slice(uri.lastIndexOf('/') + 1));
     },
     async remove(folder, name) {
+      await abandon(folder, name);
       await (await folderAt(phoneName, folder)).removeEntry(name).catch(nullIfMissing);
     },
     async clear(folder) {
+      await abandon(folder);
       const phone = await folderAt(phoneName);
       await phone.removeEntry(folder, { recursive: true }).catch(nullIfMissing);
     },

@@ -40,6 +40,7 @@ export async function claimStorage(onWaiting: () => void) {
 /** Must run before the database opens. */
 export async function wipeStorage() {
   localStorage.clear();
+  for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
   for (const name of await caches.keys()) await caches.delete(name);
   const root = await folderAt();
   const names = [];
