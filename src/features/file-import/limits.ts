@@ -6,17 +6,17 @@ export const LIMITS = {
   fileBytes: 64 * GB,
   /** What one chosen file may unpack to, counting only the entries that are read. */
   unpackedBytes: 32 * GB,
-  /** One GPX or TCX file. */
-  trackFileBytes: 2 * GB,
-  /** What has to be held whole: a FIT file, Strava's list, or a zip compressed inside a zip. */
-  wholeBytes: 128 * MB,
-  /** Tracks and Health records pack to a fortieth at most; only padding packs this well. */
+  /** What has to be held whole: a FIT file, Strava's list or a Fog of World tile. */
+  wholeBytes: 32 * MB,
+  /** Real data packs to about a fortieth at best. This applies beyond `wholeBytes`. */
   packingRatio: 400,
   archiveDepth: 4,
   archiveEntries: 250_000,
   xmlDepth: 64,
   xmlTextLength: 8 * MB,
+  tracksInFile: 100_000,
   pointsInWalk: 250_000,
+  heartRatesInExport: 20_000_000,
 };
 
 export function formatBytes(bytes: number): string {

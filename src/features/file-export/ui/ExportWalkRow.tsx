@@ -1,5 +1,18 @@
+import { Row } from '../../../design/Row';
+import { useAction } from '../../../design/useAction';
+import { useFeatures } from '../../../useFeatures';
 import type { Walk } from '../../walks/walk';
 
-export function ExportWalkRow(_props: { walk: Walk }) {
-  return null;
+export function ExportWalkRow({ walk }: { walk: Walk }) {
+  const { fileExport } = useFeatures();
+  const share = useAction(() => fileExport.shareWalk(walk));
+  return (
+    <Row
+      icon="file"
+      title="Export as GPX"
+      detail="The whole recording, with nothing hidden"
+      onPress={share.run}
+      disabled={share.busy}
+    />
+  );
 }

@@ -1,24 +1,12 @@
 import type { TimeRange } from '../../../geo/route';
 import type { Chunks } from './chunks';
+import { readOwnElement, readSpan } from './ownExtension';
 import { blankPoint, buildRecording, type Point, type Recording } from './recording';
 import { Unreadable } from './unreadable';
-import { BadValue, readDegrees, readNumber, readTime } from './values';
+import { readDegrees, readNumber, readTime } from './values';
 import { readXml, type XmlFormat } from './xml';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-
-function readSpan({ from = '', to = '' }: Record<string, string>): TimeRange {
-  const span = { startedAt: readTime(from), endedAt: readTime(to) };
-  if (!(span.startedAt <= span.endedAt)) throw new BadValue(to, `a time after ${from}`);
-  return span;
-}
-
-function readWhole(text: string | undefined, least: number, most: number) {
-  const value = readNumber(text);
-  return Number.isInteger(value) && value >= least && value <= most ? value : undefined;
-}
-
-/** GPX 1.0 and 1.1. `walk`, `cut`, `segment` and `cutpt` are this app's own extension. */
+/** GPX 1.0 and 1.1. A `cutpt` is a point that this app's export keeps out of other apps' sight. */
 export function gpxFormat(found: (recording: Recording) => void): XmlFormat {
   let track = buildRecording();
   let point: Point | null = null;
@@ -47,7 +35,6 @@ export function gpxFormat(found: (recording: Recording) => void): XmlFormat {
   return {
     open(name, attributes) {
       if (point) return;
-      const { recording } = track;
       if (name === 'trkpt' || name === 'cutpt') {
         point = blankPoint();
         point.lat = readDegrees(attributes.lat);
@@ -55,21 +42,15 @@ export function gpxFormat(found: (recording: Recording) => void): XmlFormat {
       } else if (name === 'trk' || name === 'rte') {
         track = buildRecording();
         track.recording.planned = name === 'rte';
-      } else if (name === 'walk' && UUID.test(attributes.id ?? '')) {
-        recording.exported = {
-          id: attributes.id!,
-          steps: readWhole(attributes.steps, 0, 10_000_000),
-          utcOffsetMin: readWhole(attributes.utcOffsetMin, -12 * 60, 14 * 60),
-          countVehicle: attributes.countVehicle === 'true',
-          cuts: [],
-        };
-      } else if (name === 'cut') recording.exported?.cuts?.push(readSpan(attributes));
-      else if (name === 'segment' && recording.exported) span = readSpan(attributes);
+      } else if (name === 'segment' && track.recording.exported) span = readSpan(attributes);
+      else readOwnElement(track, name, attributes);
     },
 
     close(name, text, parent) {
       if (point) {
         if (name !== 'trkpt' && name !== 'cutpt') return closeInPoint(point, name, text, parent);
+        // An export of this app lists the exact series apart, and only echoes it on the points.
+        if (track.recording.exported) point.bpm = NaN;
         track.add(point);
         point = null;
         return;

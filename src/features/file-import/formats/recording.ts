@@ -1,8 +1,8 @@
-import type { Fix, Route } from '../../../geo/route';
+import type { Fix, Route, TimeRange } from '../../../geo/route';
 import type { WeatherReading } from '../../../services/weatherProvider';
 import { formatCount } from '../../../text/format';
 import type { HeartRateSample } from '../../heart-rate/heartRate';
-import type { IncomingWalk } from '../../walks/walk';
+import type { Walk } from '../../walks/walk';
 import { LIMITS } from '../limits';
 import { Unreadable } from './unreadable';
 
@@ -17,9 +17,10 @@ export interface Recording {
   route: Route;
   untimedPoints: number;
   heartRate: HeartRateSample[];
+  steps?: number;
   weather?: WeatherReading;
   /** What only this app's own exports hold. */
-  exported?: Pick<IncomingWalk, 'id' | 'steps' | 'cuts' | 'countVehicle' | 'utcOffsetMin'>;
+  exported?: Pick<Walk, 'id' | 'title' | 'cuts' | 'countVehicle' | 'utcOffsetMin'>;
 }
 
 /** A point as it is read. NaN stands for whatever the file leaves out. */
@@ -32,6 +33,8 @@ export interface Point {
   bpm: number;
 }
 
+/** Planners, and devices whose clock is unset, count from the year 1 or from 1970. */
+const EARLIEST_TIME = Date.UTC(1971, 0);
 const MAX_BPM = 254;
 const MAX_METRES = 100_000;
 
@@ -49,7 +52,22 @@ export const isHeartRate = (bpm: number) => bpm >= 1 && bpm <= MAX_BPM;
 
 export const pointCount = (route: Route) => route.reduce((sum, { fixes }) => sum + fixes.length, 0);
 
-export type RecordingBuilder = ReturnType<typeof buildRecording>;
+/** From a timer's starts and stops. A stop that no start follows is the end, not a pause. */
+export function pausesBetween(events: readonly { t: number; running: boolean }[]): TimeRange[] {
+  const pauses: TimeRange[] = [];
+  let stoppedAt: number | null = null;
+  for (const { t, running } of events.filter(({ t }) => t > 0).sort((a, b) => a.t - b.t)) {
+    if (running && stoppedAt !== null) pauses.push({ startedAt: stoppedAt, endedAt: t });
+    stoppedAt = running ? null : (stoppedAt ?? t);
+  }
+  return pauses;
+}
+
+export const tooManyPoints = () =>
+  new Unreadable(`A track has more than the limit of ${formatCount(LIMITS.pointsInWalk)} points.`);
+
+export const tooManyTracks = () =>
+  new Unreadable(`The file has more than the limit of ${formatCount(LIMITS.tracksInFile)} tracks.`);
 
 /** Every format's points go through here, so that all of them mean the same. */
 export function buildRecording() {
@@ -64,44 +82,53 @@ export function buildRecording() {
   let fixes: Fix[] = [];
   let points = 0;
 
-  return {
-    recording,
-    add({ t, lat, lon, accuracyM, altitudeM, bpm }: Point) {
-      if (++points > LIMITS.pointsInWalk)
-        throw new Unreadable(
-          `A track has more than ${formatCount(LIMITS.pointsInWalk)} points, the limit for a walk.`,
-        );
-      const placed = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-      // Planners and devices with no clock write the year 1 or 1970.
-      if (!(t > 0)) {
-        if (placed) recording.untimedPoints++;
-        return;
-      }
-      if (isHeartRate(bpm)) recording.heartRate.push({ t, bpm: Math.round(bpm) });
-      if (placed)
-        fixes.push({
-          t,
-          lat,
-          lon,
-          accuracyM: accuracyM >= -MAX_METRES ? Math.min(accuracyM, MAX_METRES) : null,
-          altitudeM: altitudeM >= -MAX_METRES && altitudeM <= MAX_METRES ? altitudeM : null,
-        });
-    },
-    /** What is added next follows a pause. `span` is for a file that states the segment's times. */
-    endSegment(span?: { startedAt: number; endedAt: number }) {
-      if (fixes.length === 0 && !span) return;
-      let [startedAt, endedAt] = [Infinity, -Infinity];
-      for (let i = 0; i < fixes.length; i++) {
-        const { t } = fixes[i]!;
-        if (t < startedAt) startedAt = t;
-        if (t > endedAt) endedAt = t;
-      }
-      const last = recording.route.at(-1);
-      // An export splits a segment where it was cut, and gives each piece the same span.
-      if (span && last?.startedAt === span.startedAt && last.endedAt === span.endedAt)
-        last.fixes = last.fixes.concat(fixes);
-      else recording.route.push({ source: 'file', startedAt, endedAt, ...span, fixes });
-      fixes = [];
-    },
-  };
+  function add({ t, lat, lon, accuracyM, altitudeM, bpm }: Point) {
+    const placed = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    if (placed && ++points > LIMITS.pointsInWalk) throw tooManyPoints();
+    if (!(t >= EARLIEST_TIME)) {
+      if (placed) recording.untimedPoints++;
+      return;
+    }
+    if (
+      isHeartRate(bpm) &&
+      recording.heartRate.push({ t, bpm: Math.round(bpm) }) > LIMITS.pointsInWalk
+    )
+      throw tooManyPoints();
+    if (placed)
+      fixes.push({
+        t,
+        lat,
+        lon,
+        accuracyM: accuracyM >= -MAX_METRES ? Math.min(accuracyM, MAX_METRES) : null,
+        altitudeM: altitudeM >= -MAX_METRES && altitudeM <= MAX_METRES ? altitudeM : null,
+      });
+  }
+
+  /** What is added next follows a pause. `span` is for a file that states the segment's times. */
+  function endSegment(span?: TimeRange) {
+    if (fixes.length === 0 && !span) return;
+    let [startedAt, endedAt] = [Infinity, -Infinity];
+    for (const { t } of fixes) {
+      if (t < startedAt) startedAt = t;
+      if (t > endedAt) endedAt = t;
+    }
+    const last = recording.route.at(-1);
+    // An export splits a segment where it was cut, and gives each piece the same span.
+    if (span && last?.startedAt === span.startedAt && last.endedAt === span.endedAt)
+      for (const fix of fixes) last.fixes.push(fix);
+    else recording.route.push({ source: 'file', startedAt, endedAt, ...span, fixes });
+    fixes = [];
+  }
+
+  /** For formats that list their pauses apart from their points. Both are in order of time. */
+  function addAround(pauses: readonly TimeRange[], all: readonly Point[]) {
+    let next = 0;
+    for (const point of all) {
+      for (; point.t >= (pauses[next]?.endedAt ?? Infinity); next++) endSegment();
+      if (!(point.t > (pauses[next]?.startedAt ?? Infinity))) add(point);
+    }
+    endSegment();
+  }
+
+  return { recording, add, endSegment, addAround };
 }

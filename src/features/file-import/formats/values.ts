@@ -12,7 +12,7 @@ const TIME =
   /^(\d{4})-(\d\d)-(\d\d)[T ](上午|下午|午前|午後)?(\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s?([ap]\.?m\.?)?\s?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 /** Epoch milliseconds, or NaN for no text. A time with no zone is UTC, as GPX prescribes. */
-export function readTime(text: string): number {
+export function readTime(text = ''): number {
   // Nearly every file uses one of the two forms that all engines must parse alike.
   if ((text.length === 20 || text.length === 24) && text[10] === 'T' && text.endsWith('Z')) {
     const t = Date.parse(text);

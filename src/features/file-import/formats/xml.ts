@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 import { formatBytes, LIMITS } from '../limits';
 import type { Chunks } from './chunks';
-import { damaged, truncated, Unreadable } from './unreadable';
+import { damaged, notUtf8, truncated, Unreadable } from './unreadable';
 import { BadValue } from './values';
 
 /** Names come without their prefix, since files bind and misbind namespaces in every way. */
@@ -12,13 +12,6 @@ export interface XmlFormat {
 
 /** Faults that cost no data. Apple's own export has the first two. */
 const HARMLESS = /^(duplicate attribute|disallowed character\.|text data outside of root)/;
-
-export const notUtf8 = (encoding = 'UTF-8') =>
-  new Unreadable(
-    /^utf-?8$/i.test(encoding)
-      ? 'The file’s text is not valid UTF-8. Save it as UTF-8 and try again.'
-      : `The file’s text is encoded as ${encoding}. Save it as UTF-8 and try again.`,
-  );
 
 /**
  * Streams a document to the format that its root element calls for. saxes knows only XML's five
@@ -64,14 +57,15 @@ export async function readXml(
   });
 
   const head = await next();
+  // Without a byte order mark, UTF-16 would decode, into nonsense.
+  if (head?.subarray(0, 4).includes(0)) throw notUtf8(head);
   let started = false;
   for (let chunk = head; chunk; chunk = await next()) {
     let decoded: string;
     try {
       decoded = decoder.decode(chunk, { stream: true });
     } catch {
-      const declaration = String.fromCharCode(...head!.subarray(0, 200));
-      throw notUtf8(/encoding=["']([\w-]+)/.exec(declaration)?.[1]);
+      throw notUtf8(head!);
     }
     // Strava puts spaces before the declaration, which XML forbids.
     if (!started) decoded = decoded.trimStart();

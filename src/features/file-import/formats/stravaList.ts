@@ -1,0 +1,38 @@
+import Papa from 'papaparse';
+import type { Recording } from './recording';
+import { notUtf8 } from './unreadable';
+
+export type StravaList = Map<string, Pick<Recording, 'title' | 'activity'>>;
+
+/** How one file names another, whatever folder, letter case or packing it has since been given. */
+export const fileKey = (path: string) =>
+  path.trim().toLowerCase().split(/[/\\]/).at(-1)!.replace(/\.gz$/, '');
+
+/** The names and types in a bulk export's activities.csv, by the `fileKey` of each activity. */
+export function readStravaList(bytes: Uint8Array): StravaList {
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw notUtf8(bytes);
+  }
+  const list: StravaList = new Map();
+  // The headings are in the account's language, but Strava keeps the columns in these places.
+  let [titleColumn, typeColumn] = [2, 3];
+  for (const row of Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' }).data) {
+    const cells = row.map((cell) => cell.trim());
+    const file = cells.findLast((cell) => /^activities[/\\]\S+$/i.test(cell));
+    if (file) {
+      list.set(fileKey(file), {
+        title: cells[titleColumn] || null,
+        activity: cells[typeColumn] || null,
+      });
+    } else if (list.size === 0) {
+      for (const [column, heading] of cells.entries()) {
+        if (/^activity.name$/i.test(heading)) titleColumn = column;
+        if (/^activity.type$/i.test(heading)) typeColumn = column;
+      }
+    }
+  }
+  return list;
+}

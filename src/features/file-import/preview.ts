@@ -1,0 +1,236 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { trackOf } from '../../geo/filter/filter';
+import { encodeMasks } from '../../geo/maskCodec';
+import { areaM2 } from '../../geo/masks';
+import { packRoute, storedRoute } from '../../geo/packedRoute';
+import type { Fix } from '../../geo/route';
+import { thumbnailOf } from '../../geo/thumbnail';
+import type { Work } from '../../live/job';
+import type { Files, FileSource } from '../../services/files';
+import { utcOffsetMin } from '../../time/localDate';
+import { packSeries, tidySeries } from '../heart-rate/series';
+import type { Towns } from '../towns/towns';
+import { stableWalkId } from '../walks/stableWalkId';
+import type { IncomingWalk, Walk } from '../walks/walk';
+import type { Refusal, WalkStore } from '../walks/walkStore';
+import { isOnFoot, kindOf, SKIP_REASONS, type OnFoot } from './activity';
+import type { Recording } from './formats/recording';
+import type { ImportStore } from './importStore';
+import { splitIntoParts } from './layerParts';
+import { scan, type Find, type Skipped } from './scan';
+import type { Shelf, Shelved } from './shelf';
+
+export interface PreviewDeps {
+  files: Files;
+  towns: Towns;
+  walks: WalkStore;
+  store: ImportStore;
+}
+
+export interface FoundWalk
+  extends
+    Pick<Walk, 'id' | 'title' | 'startedAt' | 'utcOffsetMin' | 'distanceM' | 'thumbnail'>,
+    Pick<Recording, 'weather'> {
+  /** `deleted` is a walk that the user had, and deleted. */
+  kind: OnFoot | 'deleted';
+  file: string;
+  details: Omit<IncomingWalk, 'route'>;
+  route: Shelved;
+  heartRate: Shelved | null;
+}
+
+export interface FoundLayer {
+  kind: 'layer';
+  /** Made from the content, so that the same layer is never added twice. */
+  id: string;
+  name: string;
+  areaM2: number;
+  parts: Shelved[];
+}
+
+export type Offer = FoundWalk | FoundLayer;
+
+export interface Preview {
+  fileNames: string[];
+  /** Layers, then walks from the oldest: in that order nothing has to be measured twice. */
+  offers: Offer[];
+  skipped: Skipped[];
+}
+
+interface FoundTile {
+  layer: { name: string };
+  tile: number;
+  areaM2: number;
+  digest: string;
+  parts: Shelved[];
+}
+
+const MAX_TITLE = 200;
+const MAX_STEPS = 10_000_000;
+
+export const REFUSALS: Record<Refusal, string> = {
+  known: 'Already among your walks.',
+  duplicate: 'Already among your walks, from another recording.',
+  deleted: 'You deleted this walk.',
+  'no-route': 'None of its positions can be used.',
+};
+
+export const tickedAtFirst = ({ kind }: Offer) => kind === 'walk' || kind === 'layer';
+
+/** Coarse enough that one recording has one id, whether it was saved as GPX, TCX or FIT. */
+function idOf({ t, lat, lon }: Fix): string {
+  return stableWalkId(`file:${Math.floor(t / 1000)}:${lat.toFixed(3)}:${lon.toFixed(3)}`);
+}
+
+const shortened = (title: string) =>
+  [...title.slice(0, 2 * MAX_TITLE)].slice(0, MAX_TITLE).join('');
+
+function titleOf({ title, exported }: Recording): string | null {
+  const text = exported ? exported.title : title?.replace(/\s+/g, ' ');
+  return text ? shortened(text) : null;
+}
+
+async function previewWalk(
+  { towns, walks, store }: PreviewDeps,
+  shelf: Shelf,
+  { file, recording }: Extract<Find, { file: string }>,
+): Promise<FoundWalk | Skipped> {
+  const kind = kindOf(recording);
+  if (!isOnFoot(kind)) return { file, reason: SKIP_REASONS[kind] };
+  const { steps = 0, weather, exported } = recording;
+  const route = storedRoute(recording.route);
+  const heartRate = tidySeries(recording.heartRate);
+  const start = route.find(({ fixes }) => fixes.length > 0)?.fixes[0];
+  if (!start) return { file, reason: REFUSALS['no-route'] };
+  const title = titleOf(recording);
+  const details: FoundWalk['details'] = {
+    id: idOf(start),
+    ...exported,
+    source: 'imported',
+    title,
+    steps: steps > 0 && steps < MAX_STEPS ? steps : 0,
+  };
+  const refusal = await walks.refusal({ ...details, route });
+  // A deleted walk may since have come back as another recording, such as Health's.
+  const obstacle =
+    refusal === 'deleted' ? await walks.refusal({ ...details, route }, { revive: true }) : refusal;
+  if (obstacle) return { file, reason: REFUSALS[obstacle] };
+
+  const track = trackOf(route, details);
+  return {
+    kind: refusal && !(await store.wasUndone(details.id)) ? 'deleted' : kind,
+    id: details.id,
+    file,
+    title,
+    startedAt: start.t,
+    utcOffsetMin:
+      details.utcOffsetMin ?? utcOffsetMin((await towns.at(start)).region.timeZone, start.t),
+    distanceM: track.distanceM,
+    thumbnail: thumbnailOf(track.lines),
+    weather,
+    details,
+    route: await shelf.put(packRoute(route)),
+    heartRate: heartRate.length > 0 ? await shelf.put(packSeries(heartRate)) : null,
+  };
+}
+
+async function previewTile(
+  shelf: Shelf,
+  work: Work,
+  { layer, tile, masks }: Extract<Find, { tile: number }>,
+): Promise<FoundTile> {
+  const digest = sha256.create();
+  const parts: Shelved[] = [];
+  let area = 0;
+  for (const part of splitIntoParts(masks)) {
+    const bytes = encodeMasks(part);
+    digest.update(bytes);
+    area += areaM2(part);
+    parts.push(await shelf.put(bytes));
+    await work.checkpoint();
+  }
+  return { layer, tile, areaM2: area, digest: bytesToHex(digest.digest()), parts };
+}
+
+async function previewLayer(
+  store: ImportStore,
+  name: string,
+  found: FoundTile[],
+): Promise<FoundLayer | Skipped> {
+  const tiles = [...new Map(found.map((tile) => [tile.digest, tile])).values()].sort(
+    (a, b) => a.tile - b.tile,
+  );
+  const id = stableWalkId(`layer:${tiles.map(({ digest }) => digest).join()}`);
+  const parts = tiles.flatMap((tile) => tile.parts);
+  if (parts.length === 0) return { file: name, reason: 'It holds no cleared ground.' };
+  if ((await store.partIds(id)).length === parts.length)
+    return { file: name, reason: 'Already on your map.' };
+  return {
+    kind: 'layer',
+    id,
+    name,
+    areaM2: tiles.reduce((sum, tile) => sum + tile.areaM2, 0),
+    parts,
+  };
+}
+
+const startOf = (offer: Offer) => (offer.kind === 'layer' ? 0 : offer.startedAt);
+
+/** Of two copies of a walk, the longer wins, or if they differ little, the one that says more. */
+const worth = (offer: Offer) =>
+  offer.kind === 'layer'
+    ? 0
+    : offer.distanceM * (offer.heartRate ? 1.04 : 1) * (offer.title ? 1.02 : 1);
+
+/** Reads more files into a preview. It changes nothing that the user has. */
+export async function extendPreview(
+  deps: PreviewDeps,
+  {
+    preview,
+    chosen,
+    shelf,
+    work,
+  }: { preview: Preview; chosen: readonly FileSource[]; shelf: Shelf; work: Work },
+): Promise<Preview> {
+  const read = await scan<FoundWalk | FoundTile | Skipped>(chosen, {
+    files: deps.files,
+    work,
+    keep: (find) =>
+      'tile' in find ? previewTile(shelf, work, find) : previewWalk(deps, shelf, find),
+  });
+  const tiles = read.kept.filter((item) => 'tile' in item);
+  const items: (Offer | Skipped)[] = read.kept.filter(
+    (item): item is FoundWalk | Skipped => !('tile' in item),
+  );
+  for (const layer of new Set(tiles.map((tile) => tile.layer)))
+    items.push(
+      await previewLayer(
+        deps.store,
+        layer.name,
+        tiles.filter((tile) => tile.layer === layer),
+      ),
+    );
+
+  const offers = new Map(preview.offers.map((offer) => [offer.id, offer]));
+  const skipped = [...preview.skipped, ...read.skipped];
+  for (const item of items) {
+    if ('reason' in item) {
+      skipped.push(item);
+      continue;
+    }
+    const copy = offers.get(item.id);
+    const [better, worse] = copy && worth(copy) >= worth(item) ? [copy, item] : [item, copy];
+    offers.set(item.id, better);
+    if (worse)
+      skipped.push({
+        file: worse.kind === 'layer' ? worse.name : worse.file,
+        reason: 'Found twice in these files.',
+      });
+  }
+  return {
+    fileNames: [...preview.fileNames, ...chosen.map(({ name }) => name)],
+    offers: [...offers.values()].sort((a, b) => startOf(a) - startOf(b)),
+    skipped,
+  };
+}
