@@ -22,7 +22,7 @@ const light = {
   route: '#F4511E',
   routeCasing: '#FFFFFF',
   missedStreet: '#6D3FE0',
-  fog: '#D5DFE9',
+  fog: '#C8D9EE',
   ground: '#FBEBC0',
   park: '#A9DC8B',
   water: '#6FC0EE',
