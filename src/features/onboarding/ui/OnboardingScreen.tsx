@@ -17,27 +17,27 @@ const PAGES: Record<
 > = {
   location: {
     icon: 'locate',
-    title: 'Every walk clears the fog',
+    title: 'Every walk\nclears the fog',
     reason:
       'Your location lifts it as you go, even from your pocket. There is no account, and your walks stay with you.',
     allow: 'Allow location',
   },
   motion: {
     icon: 'steps',
-    title: 'Count every step',
+    title: 'Count your steps\nalong the way',
     reason: 'The motion sensor counts your steps on each walk and through the day.',
     allow: 'Allow motion',
   },
   health: {
     icon: 'heart',
-    title: 'Bring your past walks',
+    title: 'Bring your\npast walks',
     reason:
       'Walks and hikes in Apple Health clear your map from the start. New ones are saved there too, if you allow it.',
     allow: 'Allow Health',
   },
   photos: {
     icon: 'camera',
-    title: 'See photos where you took them',
+    title: 'See photos where\nyou took them',
     reason: 'Photos and videos from a walk appear along its route. They stay in your library.',
     allow: 'Allow photos',
   },
