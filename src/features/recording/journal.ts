@@ -1,10 +1,10 @@
 import type { Database, Transaction } from '../../db/database';
+import { insertRows } from '../../db/insertRows';
 import { readMark, writeMark } from '../../db/marks';
 import type { Fix } from '../../geo/route';
 import type { Session } from './session';
 
 const MARK = 'activeWalk';
-const FIXES_PER_STATEMENT = 100;
 
 /** The active walk on disk. What the disk refuses stays in memory, and goes with the next save. */
 export function createJournal(db: Database) {
@@ -18,14 +18,11 @@ export function createJournal(db: Database) {
 
   async function write(tx: Transaction) {
     if (unsavedSession) await writeMark(tx, MARK, unsavedSession);
-    for (let from = 0; from < unsavedFixes.length; from += FIXES_PER_STATEMENT) {
-      const fixes = unsavedFixes.slice(from, from + FIXES_PER_STATEMENT);
-      await tx.run(
-        `INSERT OR IGNORE INTO activeFixes (t, lat, lon, accuracyM, altitudeM)
-         VALUES ${fixes.map(() => '(?, ?, ?, ?, ?)').join()}`,
-        fixes.flatMap((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
-      );
-    }
+    await insertRows(
+      tx,
+      unsavedFixes.map((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
+      (values) => `INSERT OR IGNORE INTO activeFixes (t, lat, lon, accuracyM, altitudeM) ${values}`,
+    );
     tx.afterCommit(dropUnsaved);
   }
 

@@ -2,8 +2,8 @@ import { first, type Database, type Transaction } from '../../db/database';
 import { trackOf } from '../../geo/filter/filter';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
+import { createChore } from '../../live/chore';
 import { createPacer } from '../../live/job';
-import type { Sql } from '../../services/sql';
 import type { Fog } from '../fog/fog';
 import type { Walk } from './walk';
 import { readRoute, readWalk, updateWalk } from './walkRows';
@@ -23,7 +23,6 @@ type Hook = (tx: Transaction, walk: Walk) => Promise<void>;
 /** Measures a walk's new ground again after what came before it has changed. */
 export function createNewGroundUpdates({ db, changes, background, fog }: NewGroundDeps) {
   const hooks: Hook[] = [];
-  let catchingUp = false;
 
   async function measure(tx: Transaction, id: string) {
     const walk = await readWalk(tx, id);
@@ -36,27 +35,20 @@ export function createNewGroundUpdates({ db, changes, background, fog }: NewGrou
     for (const hook of hooks) await hook(tx, { ...walk, newGroundM, newCells });
   }
 
-  const nextOutdated = (sql: Sql) =>
-    first<{ walkId: string }>(sql, 'SELECT walkId FROM outdatedWalks ORDER BY rowid LIMIT 1');
+  const nextOutdated = () =>
+    first<{ walkId: string }>(db, 'SELECT walkId FROM outdatedWalks ORDER BY rowid LIMIT 1');
 
-  async function catchUp() {
-    if (catchingUp) return;
-    catchingUp = true;
-    try {
-      const pace = createPacer();
-      for (let next; (next = await nextOutdated(db)); await pace()) {
-        const { walkId } = next;
-        await db.transaction(async (tx) => {
-          await tx.run('DELETE FROM outdatedWalks WHERE walkId = ?', [walkId]);
-          await measure(tx, walkId);
-        });
-      }
-    } finally {
-      catchingUp = false;
+  const catchUp = createChore(background, async () => {
+    const pace = createPacer();
+    for (let next; (next = await nextOutdated()); await pace()) {
+      const { walkId } = next;
+      await db.transaction(async (tx) => {
+        await tx.run('DELETE FROM outdatedWalks WHERE walkId = ?', [walkId]);
+        await measure(tx, walkId);
+      });
     }
-  }
-
-  background.run(catchUp);
+  });
+  catchUp.nudge();
 
   return {
     onNewGround: (hook: Hook) => void hooks.push(hook),
@@ -68,7 +60,7 @@ export function createNewGroundUpdates({ db, changes, background, fog }: NewGrou
       await tx.run('INSERT OR IGNORE INTO outdatedWalks (walkId) SELECT value FROM json_each(?)', [
         JSON.stringify(ids),
       ]);
-      tx.afterCommit(() => background.run(catchUp));
+      tx.afterCommit(catchUp.nudge);
     },
   };
 }

@@ -4,50 +4,56 @@ import { secondsBetween, type Stage } from './stage';
 
 /** The least move that stands out from a receiver's jitter. */
 const STRIDE = { perAccuracy: 1.5, minM: 5, maxM: 20 };
-const MIN_WALKING_MPS = 0.5;
-/** A rest ends with this many strides at walking pace. */
-const STRIDES_TO_WAKE = 4;
-/** Slower progress still counts, in straight pieces of this many strides. */
-const STRIDES_TO_CREEP = 5;
+/** A stop is a stay of that long within that radius. Below that speed, one may have begun. */
+const STOP = { seconds: 150, perAccuracy: 5, minM: 30, maxM: 75, speedMps: 0.9 };
 
-function strideM(a: Fix, b: Fix) {
-  const accuracyM = Math.max(a.accuracyM ?? 0, b.accuracyM ?? 0);
-  return Math.min(STRIDE.maxM, Math.max(STRIDE.minM, STRIDE.perAccuracy * accuracyM));
-}
+const reachM = (fix: Fix, { perAccuracy, minM, maxM }: typeof STRIDE) =>
+  Math.min(maxM, Math.max(minM, perAccuracy * (fix.accuracyM ?? 0)));
 
-/** Keeps a fix only once it shows real progress, so that jitter and standing add no length. */
+/**
+ * Keeps a fix for each stride, so that jitter adds no length. Slow fixes are held back until it
+ * shows whether they were slow walking, which is kept, or a stop, which becomes one straight piece.
+ */
 export function withoutDrift(next: Stage): Stage {
   let anchor: Fix | null = null;
   let latest: Fix | null = null;
-  /** Set during a rest: the recent fix from which the pace is judged. */
-  let restFix: Fix | null = null;
+  /** The strides taken since the pace dropped. */
+  let held: Fix[] | null = null;
   let [moved, afterJump] = [false, false];
+
+  function keep(fix: Fix) {
+    if (!moved && anchor) next.add(anchor);
+    if (fix !== anchor) next.add(fix);
+    anchor = fix;
+    moved = true;
+  }
 
   return {
     add(fix) {
       latest = fix;
       anchor ??= fix;
-      const stride = strideM(anchor, fix);
-      const from = restFix ?? anchor;
-      const neededM = restFix ? STRIDES_TO_WAKE * stride : stride;
-      const atWalkingPaceM = secondsBetween(from, fix) * MIN_WALKING_MPS;
+      const stride = reachM(fix, STRIDE);
+      const metres = greatCircleM(anchor, fix);
+      const seconds = secondsBetween(anchor, fix);
+      if (Math.max(metres, stride) < seconds * STOP.speedMps) held ??= [];
 
-      if (greatCircleM(from, fix) >= Math.max(neededM, atWalkingPaceM)) restFix = null;
-      else {
-        if (atWalkingPaceM > neededM) restFix = fix;
-        if (!restFix || greatCircleM(anchor, fix) < STRIDES_TO_CREEP * stride) return;
+      if (metres >= (held ? reachM(fix, STOP) : stride)) {
+        if (seconds < STOP.seconds) held?.forEach(keep);
+        held = null;
+        keep(fix);
+      } else if (held && seconds < STOP.seconds) {
+        if (greatCircleM(held[held.length - 1] ?? anchor, fix) >= stride) held.push(fix);
       }
-      if (!moved) next.add(anchor);
-      next.add(fix);
-      anchor = fix;
-      moved = true;
     },
     end(jumped) {
-      if (moved && !restFix && latest && latest !== anchor) next.add(latest);
+      if (anchor && latest && secondsBetween(anchor, latest) < STOP.seconds) {
+        held?.forEach(keep);
+        if (moved) keep(latest);
+      }
       // A spot that was only jumped to or from is a stale or stray position.
       if (!moved && anchor && !jumped && !afterJump) next.add(anchor);
       next.end(jumped);
-      anchor = latest = restFix = null;
+      anchor = latest = held = null;
       moved = false;
       afterJump = jumped;
     },
