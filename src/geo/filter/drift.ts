@@ -4,6 +4,8 @@ import { secondsBetween, type Stage } from './stage';
 
 /** The least move that stands out from a receiver's jitter. */
 const STRIDE = { perAccuracy: 1.5, minM: 5, maxM: 20 };
+/** At a slow pace the error has longer to wander within each stride. */
+const SLOW_STRIDE = { perAccuracy: 3.5, minM: 5, maxM: 40 };
 /** A stop is a stay of that long within that radius. Below that speed, one may have begun. */
 const STOP = { seconds: 150, perAccuracy: 5, minM: 30, maxM: 75, speedMps: 0.9 };
 
@@ -42,7 +44,8 @@ export function withoutDrift(next: Stage): Stage {
         held = null;
         keep(fix);
       } else if (held && seconds < STOP.seconds) {
-        if (greatCircleM(held[held.length - 1] ?? anchor, fix) >= stride) held.push(fix);
+        if (greatCircleM(held[held.length - 1] ?? anchor, fix) >= reachM(fix, SLOW_STRIDE))
+          held.push(fix);
       }
     },
     end(jumped) {
