@@ -13,11 +13,14 @@ export const CLEAR_RADIUS_M = 20;
 /** Nothing is known of the way between two fixes this far apart. */
 export const GAP_M = 100;
 const STEP_M = 10;
+/** Past the map's edge, patches shrink towards a pole until a circle would span the world. */
+const OFF_MAP_PATCH_M = 0.8;
 
 export type Lines = readonly (readonly LatLon[])[];
 
 /** Clears every patch whose centre lies within the radius. */
 export function clearCircle(masks: WritableMasks, centre: PatchPoint, radiusM: number): void {
+  if (centre.patchM < OFF_MAP_PATCH_M) return;
   const radius = radiusM / centre.patchM;
   // Shifted by half a patch, whole numbers are patch centres.
   const x = centre.x - 0.5;
@@ -25,7 +28,6 @@ export function clearCircle(masks: WritableMasks, centre: PatchPoint, radiusM: n
   const bottom = y + radius < PATCHES_ACROSS ? Math.floor(y + radius) : PATCHES_ACROSS - 1;
   const left = Math.ceil(x - radius);
   const squared = radius * radius;
-  if (squared === Infinity) return;
 
   for (let top = y > radius ? Math.ceil(y - radius) : 0; top <= bottom; top = (top | 31) + 1) {
     const lastRow = bottom < (top | 31) ? bottom : top | 31;
