@@ -15,7 +15,7 @@ export interface RecordKind<Value> {
   /** Stored in iCloud and in backups. A value of a new shape needs a new name. */
   name: string;
   schema: ZodType<Value>;
-  /** Health data may go into a backup file, but not into iCloud. */
+  /** Health data may go into a backup file, but not into iCloud. Its `write` must only add. */
   backupOnly?: boolean;
   /** For a record that exists only as long as a walk does. It is written only after that walk. */
   walkIdOf?(id: string, value: Value): string;

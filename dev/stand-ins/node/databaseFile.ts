@@ -2,16 +2,29 @@ import { pathToFileURL } from 'node:url';
 import sqlite from 'node-sqlite3-wasm';
 import type { DatabaseFile, SqlValue } from '../../../src/services/sql';
 
-/** Real SQLite in a real file. `close` is what a kill does: an open transaction is lost. */
-export function nodeDatabaseFile(path: string): DatabaseFile & { close(): void } {
+export const IN_MEMORY = ':memory:';
+
+/** Real SQLite, in a real file unless the path is `IN_MEMORY`. */
+export function nodeDatabaseFile(path: string) {
   let connection: sqlite.Database | undefined;
-  return {
+
+  function connect() {
+    if (connection?.isOpen) return connection;
+    connection = new sqlite.Database(path);
+    // Only the app is ever killed here, not the machine, so nothing need wait for the disk.
+    connection.exec(
+      'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF; PRAGMA journal_mode = WAL',
+    );
+    return connection;
+  }
+
+  function close() {
+    if (connection?.isOpen) connection.close();
+  }
+
+  const file: DatabaseFile = {
     async open() {
-      const db = (connection = new sqlite.Database(path));
-      // Only the app is ever killed here, not the machine, so nothing need wait for the disk.
-      db.exec(
-        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF; PRAGMA journal_mode = WAL',
-      );
+      const db = connect();
       return {
         exec: async (script) => db.exec(script),
         run: async (statement, params = []) => db.run(statement, [...params]),
@@ -20,8 +33,14 @@ export function nodeDatabaseFile(path: string): DatabaseFile & { close(): void }
       };
     },
     rawFiles: async () => [pathToFileURL(path).href],
-    close() {
-      if (connection?.isOpen) connection.close();
+  };
+  return {
+    ...file,
+    close,
+    /** What a kill does: an open transaction is lost. */
+    interrupt() {
+      if (path !== IN_MEMORY) close();
+      else if (connection?.isOpen && connection.inTransaction) connection.exec('ROLLBACK');
     },
   };
 }

@@ -10,7 +10,7 @@ import { createStandIns, type StandIns } from '../standIns';
 import type { Body, World } from '../world';
 import { createAppProcess, type Write } from './appProcess';
 import { nodeBundledData } from './bundledData';
-import { nodeDatabaseFile } from './databaseFile';
+import { IN_MEMORY, nodeDatabaseFile } from './databaseFile';
 import { nodeFiles } from './files';
 import { manualClock } from './manualClock';
 import { memoryCloud } from './memoryCloud';
@@ -24,6 +24,8 @@ export interface PhoneOptions {
   at?: LatLon;
   /** Phones that are handed the same one share an iCloud account. */
   cloud?: CloudDisk;
+  /** Keeps the database off the disk, for tests that make thousands of phones. */
+  inMemory?: boolean;
   /** Runs at each launch, before the app does. What it returns replaces those services. */
   services?: (standIns: StandIns, world: World) => Partial<Services> | void;
   /** Runs once before the first launch, to put files in the phone's folder. */
@@ -37,6 +39,7 @@ export function createNodePhone(options: PhoneOptions = {}) {
   const { now = START_AT, timeZone = 'Europe/Berlin', at = HOME, cloud = memoryCloud() } = options;
   const folder = mkdtempSync(join(tmpdir(), 'walk-tracking-map-'));
   const databasePath = join(folder, 'walks.db');
+  const database = nodeDatabaseFile(options.inMemory ? IN_MEMORY : databasePath);
   const clock = manualClock(now, timeZone);
   const stores = { settingsStore: memoryStore(), cellStore: memoryStore() };
   const world: World = {
@@ -60,7 +63,6 @@ export function createNodePhone(options: PhoneOptions = {}) {
       online: process.live(world.online),
       foreground: process.live(world.foreground),
     };
-    const database = nodeDatabaseFile(databasePath);
     const standIns = {
       ...createStandIns(seen),
       cloudStore: cloudStoreStandIn(seen, process.cloud(cloud)),
@@ -74,7 +76,7 @@ export function createNodePhone(options: PhoneOptions = {}) {
       bundledData: nodeBundledData(),
       ...options.services?.(standIns, seen),
     });
-    return { process, database, standIns, features };
+    return { process, standIns, features };
   }
 
   options.prepare?.({ folder, databasePath });
@@ -82,7 +84,7 @@ export function createNodePhone(options: PhoneOptions = {}) {
 
   function kill() {
     app.process.kill();
-    app.database.close();
+    database.interrupt();
     app.features.queryClient.clear();
     clock.cancelAll();
   }
@@ -135,6 +137,7 @@ export function createNodePhone(options: PhoneOptions = {}) {
     },
     dispose() {
       kill();
+      database.close();
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -91,6 +91,24 @@ test('stale, repeated, shuffled and invalid fixes make one transaction and add n
   expect(await storedTimes(walker, walk)).toEqual(fixes.map(({ t }) => t));
 });
 
+test('deliveries that queue up share a transaction, and keep their place among the buttons', async () => {
+  const walker = await createTestWalker();
+  const { recorder } = walker.features;
+  await recorder.start();
+  await walker.wait(200_000);
+  const fixes = fixesAlong(leg(0, 280));
+  const deliver = (some) => some.forEach((fix) => walker.standIns.location.deliver([fix]));
+  let inserts = 0;
+  walker.faults.beforeWrite = ({ what }) => void (inserts += Number(what.includes('activeFixes')));
+
+  deliver(fixes.slice(0, 11));
+  recorder.pause(fixes[10].t);
+  recorder.resume(fixes[20].t);
+  deliver(fixes.slice(20));
+  expect((await recorder.caughtUp()).distanceM).toBeCloseTo(210, 0);
+  expect(inserts).toBe(2);
+});
+
 describe('after a kill', () => {
   test('opening the app restores the walk as paused at its last fix', async () => {
     const walker = await midWalk();

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { trackOf } from '../../geo/filter/filter';
 import { storedFixes } from '../../geo/packedRoute';
 import type { Fix, Route } from '../../geo/route';
 import type { Background } from '../../live/background';
@@ -43,6 +44,8 @@ export interface Recorder {
   resume(at?: number): Promise<void>;
   /** The watch's own total, which is shown while the phone has measured less. */
   reportDistance(distanceM: number): void;
+  /** The walk once every delivered fix is in, with the distance that Finish would measure. */
+  caughtUp(): Promise<ActiveWalk | null>;
   /** Saves the walk whatever its length: callers ask first, using `shortness`. */
   finish(options?: FinishOptions): Promise<Walk>;
   discard(): Promise<void>;
@@ -66,11 +69,18 @@ export function createRecorder(deps: Deps): Recorder {
   const moved = createSignal<{ walkId: string; fixes: readonly Fix[] }>();
   const journal = createJournal(db);
   // The system's deliveries overlap each other and the buttons.
-  const inTurn = createQueue();
+  const enqueue = createQueue();
+  /** The delivery at the end of the queue, which later ones join until its turn comes. */
+  let gathering: { batches: (readonly Fix[])[]; recorded: Promise<void> } | null = null;
   let current: { session: Session; progress: Progress; storageFull: boolean } | null = null;
   let stopUpkeep: (() => void) | undefined;
 
   const now = () => Math.round(clock.now());
+
+  function inTurn<T>(task: () => Promise<T>) {
+    gathering = null;
+    return enqueue(task);
+  }
 
   function publish() {
     if (!current) return active.set(null);
@@ -156,6 +166,20 @@ export function createRecorder(deps: Deps): Recorder {
     if (trusted.length > 0) moved.emit({ walkId: current.session.id, fixes: trusted });
   }
 
+  function receive(batch: readonly Fix[]) {
+    if (!gathering) {
+      const batches: (readonly Fix[])[] = [];
+      const recorded = enqueue(() => {
+        if (gathering?.batches === batches) gathering = null;
+        return record(batches.flat());
+      });
+      gathering = { batches, recorded };
+      background.run(() => recorded);
+    }
+    gathering.batches.push(batch);
+    return gathering.recorded;
+  }
+
   async function press(change: (session: Session) => Session) {
     if (!current) return;
     const session = change(current.session);
@@ -169,11 +193,7 @@ export function createRecorder(deps: Deps): Recorder {
 
   const ready = inTurn(restore);
   background.run(() => ready);
-  location.deliverTo((batch) => {
-    const recorded = inTurn(() => record(batch));
-    background.run(() => recorded);
-    return recorded;
-  });
+  location.deliverTo(receive);
   lifecycle.foreground.subscribe((onScreen) => {
     if (!onScreen) return;
     publish();
@@ -215,6 +235,14 @@ export function createRecorder(deps: Deps): Recorder {
       current?.progress.report(distanceM, now());
       publish();
     },
+    caughtUp: () =>
+      inTurn(async () => {
+        publish();
+        const walk = active.get();
+        if (!current || !walk) return null;
+        const { distanceM } = trackOf(routeOf(current.session, await journal.fixes(), now()));
+        return { ...walk, distanceM: Math.max(walk.distanceM, distanceM) };
+      }),
     finish: ({ at = now(), endWhereStopped, complete = (route) => route } = {}) =>
       inTurn(async () => {
         if (!current) throw new Error('No walk is being recorded.');

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { readMark, writeMark } from '../../db/marks';
 import { EVERY_TOPIC, type Changes } from '../../live/changes';
 import type { Files } from '../../services/files';
@@ -27,7 +27,8 @@ export function createEraser({ db, files, clock, changes }: Deps) {
   return {
     register: (participant: Participant) => void participants.push(participant),
     erasedAt: (sql: Sql = db) => readMark<number>(sql, 'erasedAt'),
-    async eraseAll() {
+    /** `leave` writes what must outlast the erasure, in its transaction. */
+    async eraseAll(leave?: (tx: Transaction) => Promise<unknown>) {
       for (const { stop } of participants) await stop?.();
       await db.transaction(async (tx) => {
         const tables = await tx.all<{ name: string }>(
@@ -35,6 +36,7 @@ export function createEraser({ db, files, clock, changes }: Deps) {
         );
         for (const { name } of tables) await tx.exec(`DELETE FROM "${name}"`);
         await writeMark(tx, 'erasedAt', clock.now());
+        await leave?.(tx);
       });
       for (const { forget } of participants) await forget?.();
       changes.emit(EVERY_TOPIC);

@@ -83,8 +83,10 @@ export function createSettings({ settingsStore, system, db, ledger, eraser }: De
     update: (patch: Partial<DeviceSettings>) => save(patch),
     prefer: <Name extends keyof Preferences>(name: Name, value: Preferences[Name]) =>
       db.transaction(async (tx) => {
+        const chosen = preferenceSchemas[name].parse(value);
         await ledger.edited(tx, name, 'preference');
-        save({ [name]: preferenceSchemas[name].parse(value) });
+        // In this order, a kill in between can't leave a change that never syncs.
+        tx.afterCommit(() => save({ [name]: chosen }));
       }),
   };
 }

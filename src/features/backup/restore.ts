@@ -1,0 +1,73 @@
+import type { Transaction } from '../../db/database';
+import { isDeleted } from '../../db/ledger';
+import type { Work } from '../../live/job';
+import type { FileSource } from '../../services/files';
+import type { SharedRecord } from '../sync/batch';
+import { createMerge, understood, type MergeDeps } from '../sync/merge';
+import { WALK_KIND } from '../walks/walkRecords';
+import { readBackup, UnusableBackup } from './backupFile';
+
+/** Checking a file is about this many times quicker than merging it. */
+const MERGE_WEIGHT = 9;
+
+export interface RestoreReport {
+  backedUpAt: number;
+  walksAdded: number;
+  /** Walks that had been deleted here since the backup. */
+  walksRevived: number;
+  walksAlreadyHere: number;
+  /** Titles, spots, badges, settings and the like. */
+  otherRecords: number;
+}
+
+/** Merges as sync does, except that a restore undoes deletions and never makes one. */
+export async function restore(
+  deps: MergeDeps,
+  file: FileSource,
+  work: Work,
+): Promise<RestoreReport> {
+  const { ledger } = deps;
+  const merge = createMerge(deps, work);
+  const total = file.size * (1 + MERGE_WEIGHT);
+  const report = { walksAdded: 0, walksRevived: 0, walksAlreadyHere: 0, otherRecords: 0 };
+
+  function usable(record: SharedRecord) {
+    const known = understood(ledger, record);
+    if (!known) throw new UnusableBackup('newer');
+    return known;
+  }
+
+  async function restoreRecord(tx: Transaction, saved: SharedRecord) {
+    const { id, body } = saved;
+    const kind = ledger.kinds.get(saved.kind)!;
+    const ours = await ledger.versionOf(tx, kind.name, id);
+    const present = ours !== null && (await kind.read(tx, id)) !== null;
+    if (!body) return present || merge.one(tx, saved, null);
+
+    const record = { ...saved };
+    if (kind.name === WALK_KIND || saved.walkId) {
+      const walk = saved.walkId ? await ledger.versionOf(tx, WALK_KIND, saved.walkId) : ours;
+      record.life = Math.max(saved.life, (walk?.life ?? 0) + Number(isDeleted(walk)));
+    }
+    if (kind.name !== WALK_KIND && ours && !present)
+      record.updatedAt = Math.max(saved.updatedAt, ours.updatedAt + 1);
+    const won = await merge.one(tx, record, null);
+    // Each phone reads its own health data, so the older version may still hold more.
+    if (!won && present && kind.backupOnly) await kind.write(tx, id, body);
+
+    if (kind.name !== WALK_KIND) report.otherRecords += Number(won);
+    else report[present ? 'walksAlreadyHere' : ours ? 'walksRevived' : 'walksAdded']++;
+  }
+
+  await readBackup(file, async (records, bytesRead) => {
+    records.forEach(usable);
+    work.report(bytesRead, total);
+    await work.checkpoint();
+  });
+  const { createdAt } = await readBackup(file, async (records, bytesRead) => {
+    await merge.each(records.map(usable), restoreRecord);
+    work.report(file.size + bytesRead * MERGE_WEIGHT, total);
+  });
+  await merge.finish();
+  return { backedUpAt: createdAt, ...report };
+}
