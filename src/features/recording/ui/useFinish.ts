@@ -41,7 +41,7 @@ export function useFinish() {
   }
 
   return useAction(async () => {
-    const walk = recorder.active.get();
+    const walk = await recorder.caughtUp();
     if (!walk) return;
     const { stoppedAt } = walk;
     const endWhereStopped = stoppedAt !== null && (await askWhereToEnd(stoppedAt));
