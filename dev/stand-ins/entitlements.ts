@@ -1,3 +1,4 @@
+import type { Live } from '../../src/live/live';
 import { DAY_MS } from '../../src/time/localDate';
 import { localEntitlements } from './localEntitlements';
 import { remembered, type World } from './world';
@@ -16,6 +17,16 @@ export function entitlementsStandIn({ clock, memory, online }: World) {
     return store;
   }
 
+  function currentPlan(): Plan {
+    const held = store.receipt.get();
+    if (!held?.onThisPhone) return held ? 'elsewhere' : 'free';
+    return clock.now() < held.expiresAt ? 'pro' : 'lapsed';
+  }
+  const plan: Live<Plan> = {
+    get: currentPlan,
+    subscribe: (listener) => store.receipt.subscribe(() => listener(currentPlan())),
+  };
+
   return {
     terms: store.terms,
     offerings: async () => (await reach()).offerings(),
@@ -28,11 +39,12 @@ export function entitlementsStandIn({ clock, memory, online }: World) {
     },
 
     refusing,
+    plan,
     receipt: store.receipt,
     /** The app learns of it at its next check. */
-    setPlan(plan: Plan) {
-      const expiresAt = clock.now() + (plan === 'lapsed' ? 0 : 365 * DAY_MS);
-      store.receipt.set(plan === 'free' ? null : { expiresAt, onThisPhone: plan !== 'elsewhere' });
+    setPlan(next: Plan) {
+      const expiresAt = clock.now() + (next === 'lapsed' ? 0 : 365 * DAY_MS);
+      store.receipt.set(next === 'free' ? null : { expiresAt, onThisPhone: next !== 'elsewhere' });
     },
   };
 }

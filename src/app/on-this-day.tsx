@@ -1,0 +1,1 @@
+export { OnThisDayScreen as default } from '../features/on-this-day/ui/OnThisDayScreen';

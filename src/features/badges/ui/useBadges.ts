@@ -1,0 +1,8 @@
+import { useFeatures, useStored } from '../../../useFeatures';
+import { useToday } from '../../pro/ui/useToday';
+
+export function useBadges() {
+  const { badges } = useFeatures();
+  // A streak's progress depends on the day.
+  return useStored({ key: ['badges', useToday()], topics: ['badges'], read: badges.all });
+}
