@@ -87,7 +87,7 @@ async function addProHistory(simulator: Simulator) {
   await addPastWalk(simulator, ramparts, { daysAgo: 2, title: 'Along the ramparts' });
   const stroll = await addPastWalk(simulator, strollPath(), { title: 'Round the old town' });
 
-  const photoUri = await services.camera.choosePhoto('library');
+  const photoUri = await features.camera.choosePhoto('library');
   const words = { title: 'The bench by the wall', note: 'In the sun until seven.' };
   await features.spots.pin({ ...words, photoUri, ...strollPath().at(-1)! }, stroll.id);
   simulator.whileAway(() => undefined);
