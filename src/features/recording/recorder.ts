@@ -243,7 +243,7 @@ export function createRecorder(deps: Deps): Recorder {
         const { distanceM } = trackOf(routeOf(current.session, await journal.fixes(), now()));
         return { ...walk, distanceM: Math.max(walk.distanceM, distanceM) };
       }),
-    finish: ({ at = now(), endWhereStopped, complete = (route) => route } = {}) =>
+    finish: ({ at = now(), endWhereStopped, complete = (route: Route) => route } = {}) =>
       inTurn(async () => {
         if (!current) throw new Error('No walk is being recorded.');
         const { session, progress } = current;

@@ -4,7 +4,7 @@ import { ProgressBar } from '../../../design/Progress';
 import { Row, SwitchRow } from '../../../design/Row';
 import { Section } from '../../../design/Section';
 import { Text } from '../../../design/Text';
-import { space, useColors } from '../../../design/theme';
+import { useColors } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { useFeatures, useLive } from '../../../useFeatures';
 import type { PauseCause, Sync } from '../sync';

@@ -1,0 +1,275 @@
+import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
+import {
+  createTestWalker,
+  recordedRoute,
+  START_AT,
+  straightRoute,
+} from '../../../test/support/createTestWalker';
+import { DAY_MS } from '../../time/localDate';
+import { decodeBatch } from './batch';
+import { batchKey } from './cloudKeys';
+
+const walksOn = (phone) => phone.features.walks.list();
+const pauseOf = (phone) => phone.features.sync.outcome.get()?.paused;
+
+async function sync(...phones) {
+  for (const phone of phones) {
+    await phone.features.sync.now();
+    await phone.settle();
+    expect(phone.features.sync.outcome.get()?.failed).toBeUndefined();
+  }
+}
+
+async function twoPhones() {
+  const cloud = memoryCloud();
+  const reads = [];
+  async function addPhone(options = {}) {
+    const read = (path) => (reads.push(path), cloud.read(path));
+    const phone = await createTestWalker({ cloud: { ...cloud, read }, inMemory: true, ...options });
+    await phone.features.sync.setEnabled(true);
+    await phone.settle();
+    return phone;
+  }
+  const records = () =>
+    [...cloud.files]
+      .filter(([path]) => path.endsWith('.records'))
+      .flatMap(([, bytes]) => decodeBatch(bytes));
+  // B's clock is a week slow.
+  const [a, b] = [await addPhone(), await addPhone({ now: START_AT - 7 * DAY_MS })];
+  return { a, b, addPhone, files: cloud.files, reads, records };
+}
+
+test('a finished walk goes up by itself and arrives on return to the app; one in progress stays', async () => {
+  const { a, b, files } = await twoPhones();
+  await a.features.recorder.start();
+  await a.follow(straightRoute());
+  expect(files.size).toBe(0);
+
+  await a.features.recorder.finish();
+  await a.features.settings.prefer('units', 'mi');
+  await a.wait(5000);
+  await b.reopen();
+  expect(await walksOn(b)).toHaveLength(1);
+  expect(await walksOn(b)).toEqual(await walksOn(a));
+  expect(b.features.settings.get().units).toBe('mi');
+});
+
+test('an idle sync reads nothing, and a rename sends only the title', async () => {
+  const { a, b, reads, records } = await twoPhones();
+  const { id } = await a.importWalk();
+  await sync(a, b);
+  const before = records().length;
+  reads.length = 0;
+  await sync(a, b);
+  expect(reads).toEqual([]);
+
+  await b.features.walks.rename(id, 'Lakeside');
+  await sync(b, a);
+  expect(records().slice(before)).toMatchObject([
+    { kind: 'walk.title', body: { value: 'Lakeside' } },
+  ]);
+});
+
+test('a slow clock can still overwrite a title, and a rename and a trim both stand', async () => {
+  const { a, b } = await twoPhones();
+  const { id, startedAt } = await a.importWalk();
+  await a.features.walks.rename(id, 'First');
+  await sync(a, b);
+  const cuts = [{ startedAt, endedAt: startedAt + 60_000 }];
+  await a.features.walks.setCuts(id, cuts);
+  await b.features.walks.rename(id, 'Second');
+  await sync(a, b, a);
+  expect(await walksOn(a)).toMatchObject([{ title: 'Second', cuts }]);
+  expect(await walksOn(b)).toEqual(await walksOn(a));
+});
+
+test('a deletion beats a later rename, and leaves nothing of the walk in iCloud', async () => {
+  const { a, b, records } = await twoPhones();
+  const kept = await a.importWalk();
+  const { id } = await a.importWalk(undefined, { title: 'Secret' });
+  await sync(a, b);
+  await b.features.walks.delete(id);
+  await a.features.walks.rename(id, 'Still secret');
+  await sync(b, a, b);
+  expect(await walksOn(a)).toEqual([kept]);
+  expect(records().filter((record) => record.id === id)).toMatchObject([
+    { kind: 'walk', body: null },
+  ]);
+});
+
+test('a new phone that read Health first ends with the recordings, once each', async () => {
+  const { a, b } = await twoPhones();
+  const [first, second] = [await a.walk(), await a.walk()];
+  await b.importWalk(undefined, { id: first.id, startedAt: first.startedAt });
+  await b.importWalk(undefined, { id: 'another app’s workout', startedAt: second.startedAt });
+  await sync(b, a, b, a);
+  expect(await walksOn(b)).toEqual([second, first]);
+  expect(await walksOn(a)).toEqual([second, first]);
+});
+
+test('heart rate stays out of iCloud, and a merge doesn’t erase it', async () => {
+  const { a, b } = await twoPhones();
+  const { id, startedAt } = await a.importWalk();
+  const samples = [0, 1, 2].map((i) => ({ t: startedAt + i * 5000, bpm: 120 }));
+  await a.features.db.transaction((tx) => a.features.heartRate.save(tx, id, samples));
+  await sync(a, b);
+  expect(await walksOn(b)).toMatchObject([{ avgHr: null }]);
+
+  await b.features.walks.replaceRoute(
+    id,
+    recordedRoute(straightRoute({ lengthM: 700 }), { startedAt }),
+  );
+  await sync(b, a);
+  expect(await walksOn(a)).toMatchObject([{ avgHr: 120, durationS: 500 }]);
+});
+
+describe('cloud files', () => {
+  test.each([
+    ['vanish', (files, path) => files.delete(path)],
+    ['are cut short', (files, path) => files.set(path, files.get(path).slice(0, 99))],
+  ])('that %s delete nothing, and are written again', async (_fault, damage) => {
+    const { a, b, addPhone, files } = await twoPhones();
+    const walk = await a.importWalk();
+    await sync(a, b);
+    for (const path of [...files.keys()]) damage(files, path);
+    await sync(b);
+
+    const fresh = await addPhone();
+    expect(await walksOn(fresh)).toEqual([walk]);
+    expect(fresh.features.sync.outcome.get().backlog.unread).toBe(0);
+  });
+
+  test('stay few however many changes are made', async () => {
+    const { a, b, files } = await twoPhones();
+    for (let day = 0; day < 60; day++) {
+      await a.importWalk(straightRoute({ lengthM: 60 }));
+      await sync(a);
+    }
+    expect(files.size).toBeLessThan(25);
+    await sync(b);
+    expect(await walksOn(b)).toEqual(await walksOn(a));
+  });
+
+  test('from a newer app are left untouched, and are read after an update', async () => {
+    const { a, b, files } = await twoPhones();
+    const received = [];
+    const kind = {
+      name: 'future',
+      schema: z.string(),
+      read: async () => ({ value: 'hello' }),
+      write: async (_tx, _id, body) => void received.push(body.value),
+    };
+    a.features.ledger.register(kind);
+    await a.features.db.transaction((tx) => a.features.ledger.edited(tx, 'future', 'one'));
+    const { id } = await a.importWalk();
+    await sync(a);
+    const laterFormat = Uint8Array.of(2, 7, 7, 7);
+    files.set(`personal/${batchKey(0, 9, laterFormat)}`, laterFormat);
+    const newer = [...files.keys()];
+
+    await sync(b);
+    await b.features.walks.delete(id);
+    await sync(b, b);
+    expect(b.features.sync.outcome.get().backlog.newer).toBe(2);
+    expect([...files.keys()]).toEqual(expect.arrayContaining(newer));
+
+    b.features.ledger.register(kind);
+    await sync(b);
+    expect(received).toEqual(['hello']);
+  });
+});
+
+describe('sync pauses', () => {
+  test.each([
+    ['signed-out', (phone, on) => phone.standIns.cloudStore.signedInAs.set(on ? null : 'personal')],
+    ['offline', (phone, on) => phone.world.online.set(!on)],
+    ['storage-full', (phone, on) => phone.standIns.cloudStore.full.set(on)],
+  ])('when %s, and goes on by itself', async (cause, set) => {
+    const { a, b } = await twoPhones();
+    set(a, true);
+    const walk = await a.importWalk();
+    await sync(a, b);
+    expect(pauseOf(a)).toBe(cause);
+    expect(await walksOn(b)).toEqual([]);
+
+    set(a, false);
+    await a.wait(5000);
+    await sync(b);
+    expect(pauseOf(a)).toBeUndefined();
+    expect(await walksOn(b)).toEqual([walk]);
+  });
+
+  test('for another account, and sends it nothing until asked to', async () => {
+    const { a, files } = await twoPhones();
+    const inOther = () => [...files.keys()].filter((path) => path.startsWith('other'));
+    await a.importWalk();
+    await sync(a);
+    a.standIns.cloudStore.signedInAs.set('other');
+    await a.relaunch();
+    await a.importWalk();
+    await sync(a);
+    expect(pauseOf(a)).toBe('other-account');
+    expect(inOther()).toEqual([]);
+
+    await a.features.sync.rejoin();
+    await a.settle();
+    expect(decodeBatch(files.get(inOther()[0])).filter(({ kind }) => kind === 'walk')).toHaveLength(
+      2,
+    );
+  });
+});
+
+describe('Delete all data', () => {
+  test('that leaves the iCloud copy turns sync off', async () => {
+    const { a } = await twoPhones();
+    const walk = await a.importWalk();
+    await sync(a);
+    await a.features.eraser.eraseAll();
+    await a.relaunch();
+    expect(await walksOn(a)).toEqual([]);
+
+    await a.features.sync.setEnabled(true);
+    await a.settle();
+    expect(await walksOn(a)).toEqual([walk]);
+  });
+
+  test.each([
+    ['rejoin', 1],
+    ['followErasure', 0],
+  ])('reaches iCloud once online, and another phone stops and asks (%s)', async (answer, left) => {
+    const { a, b, records } = await twoPhones();
+    await a.importWalk();
+    await sync(a, b);
+    a.world.online.set(false);
+    await a.features.sync.eraseEverywhere();
+    await a.relaunch();
+    a.world.online.set(true);
+    await sync(a, b);
+    expect(records()).toEqual([]);
+    expect(pauseOf(b)).toBe('erased-elsewhere');
+    expect(await walksOn(b)).toHaveLength(1);
+
+    await b.features.sync[answer]();
+    await sync(b, a);
+    expect(pauseOf(b)).toBeUndefined();
+    for (const phone of [a, b]) expect(await walksOn(phone)).toHaveLength(left);
+  });
+});
+
+test('a download that never ends holds up neither recording nor turning sync off', async () => {
+  const { a, files } = await twoPhones();
+  await a.importWalk();
+  await sync(a);
+  const cloud = { ...memoryCloud(), read: () => new Promise(() => {}) };
+  for (const file of files) cloud.files.set(...file);
+  const { features } = await createTestWalker({ cloud });
+  await features.sync.setEnabled(true);
+  await expect.poll(() => features.sync.progress.get().total).toBe(1);
+
+  await features.recorder.start();
+  await features.recorder.finish();
+  await features.sync.setEnabled(false);
+  expect(features.sync.progress.get().status).toBe('cancelled');
+});
