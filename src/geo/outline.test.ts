@@ -11,7 +11,7 @@ import { cellId } from './cell';
 import { wrapLon } from './coordinates';
 import { createCoverage } from './coverage';
 import { maskToWrite } from './masks';
-import { latToY, lonToX, xToLon, yToLat } from './mercator';
+import { latToY, lonToX, viewportOf, xToLon, yToLat } from './mercator';
 import { outline, tileZoomFor } from './outline';
 import { circleMasks, uncover } from './uncover';
 
@@ -29,20 +29,12 @@ function foggedIn(band) {
     locators.some((each) => each.locate(new Coordinate(wrapLon(lon), lat)) !== Location.EXTERIOR);
 }
 
-function phoneAt({ lat, lon }, zoom) {
-  const world = 256 * 2 ** zoom;
-  const [halfLon, y] = [(195 / world) * 360, latToY(lat)];
-  const [west, east] =
-    halfLon >= 180 ? [-180, 180] : [wrapLon(lon - halfLon), wrapLon(lon + halfLon)];
-  return {
-    zoom,
-    bounds: { west, east, north: yToLat(y - 422 / world), south: yToLat(y + 422 / world) },
-  };
-}
+const phoneViewport = (centre, zoom) =>
+  viewportOf({ ...centre, zoom }, { width: 390, height: 844 });
 
 /** Random blots around a point, at the zoom that will be drawn: far more ragged than any walk. */
 function blots({ centre, zoom, seed, density, blotSize }) {
-  const viewport = phoneAt(centre, zoom);
+  const viewport = phoneViewport(centre, zoom);
   const tileZoom = tileZoomFor(viewport);
   const across = 32 * 2 ** tileZoom;
   const random = seededRandom(seed);
@@ -111,7 +103,7 @@ test('polygons stay valid when small islands are dropped to fit a budget', () =>
 test('fog covers the rest of the world, with no edge that a map would take the other way round', () => {
   const coverage = createCoverage();
   coverage.add(circleMasks(BERLIN, 300));
-  for (const band of coverage.outline(phoneAt(BERLIN, 16))) {
+  for (const band of coverage.outline(phoneViewport(BERLIN, 16))) {
     const fogged = foggedIn(band);
     expect(fogged(BERLIN)).toBe(false);
     for (let lon = -180; lon < 180; lon += 7.5)
@@ -124,8 +116,8 @@ test('fog covers the rest of the world, with no edge that a map would take the o
 test('the soft edge is three bands whose holes shrink in turn', () => {
   const coverage = createCoverage();
   coverage.add(circleMasks(BERLIN, 100));
-  expect(coverage.outline(phoneAt(BERLIN, 14.9))).toHaveLength(1);
-  const bands = coverage.outline(phoneAt(BERLIN, 17)).map(foggedIn);
+  expect(coverage.outline(phoneViewport(BERLIN, 14.9))).toHaveLength(1);
+  const bands = coverage.outline(phoneViewport(BERLIN, 17)).map(foggedIn);
   const depths = Array.from(
     { length: 30 },
     (_, i) => bands.filter((fogged) => fogged(shifted(BERLIN, 85 + i, 0))).length,
@@ -146,7 +138,7 @@ test('a lone walk shows at every zoom, at any latitude and heading', () => {
           uncover([Array.from({ length: 125 }, (_, i) => shifted(start, i * east, i * north))]),
         );
         for (const zoom of [14, 13, 12, 8, 1])
-          expect(coverage.outline(phoneAt(start, zoom))[0].flat().length).toBeGreaterThan(3);
+          expect(coverage.outline(phoneViewport(start, zoom))[0].flat().length).toBeGreaterThan(3);
       },
     ),
     { seed: 3, numRuns: 100 },
@@ -158,7 +150,7 @@ test('a missed street between walked ones still shows at zoom 13', () => {
   const street = (eastM) => Array.from({ length: 100 }, (_, i) => shifted(BERLIN, eastM, i * 5));
   const walked = Array.from({ length: 12 }, (_, i) => i * 91);
   coverage.add(uncover(walked.map(street)));
-  const fogged = foggedIn(coverage.outline(phoneAt(BERLIN, 13))[0]);
+  const fogged = foggedIn(coverage.outline(phoneViewport(BERLIN, 13))[0]);
   for (const eastM of walked) expect(fogged(shifted(BERLIN, eastM + 45, 250))).toBe(true);
 });
 
@@ -167,6 +159,6 @@ test('a circle can be fogged again, and the cleared area follows', () => {
   coverage.add(circleMasks(BERLIN, 400));
   coverage.subtract(circleMasks(BERLIN, 200));
   expect(coverage.clearedM2() / (Math.PI * (400 ** 2 - 200 ** 2))).toBeCloseTo(1, 2);
-  const fogged = foggedIn(coverage.outline(phoneAt(BERLIN, 12))[0]);
+  const fogged = foggedIn(coverage.outline(phoneViewport(BERLIN, 12))[0]);
   expect([0, 300, 500].map((m) => fogged(shifted(BERLIN, m, 0)))).toEqual([true, false, true]);
 });
