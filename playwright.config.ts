@@ -7,7 +7,6 @@ const baseURL = `http://localhost:${port}`;
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
-  globalSetup: './test/e2e/support/buildBundle.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: !!process.env.CI,
@@ -28,10 +27,11 @@ export default defineConfig({
     },
   },
   webServer: {
-    // The bundle that a release would run loads and renders much faster than the development one.
-    command: 'npm run dev -- --no-dev',
+    // Metro would spend over a second on every page load, joining the bundle again.
+    command: 'npm run dev -- --built --no-minify',
+    timeout: 600_000,
     env: { PORT: port },
-    url: `${baseURL}/status`,
+    url: baseURL,
     reuseExistingServer: !!process.env.PORT,
   },
 });

@@ -1,9 +1,12 @@
-// Serves the simulator. Arguments go on to `expo start`, such as --no-dev.
+// Serves the simulator through Metro, or with --built as a production export.
+// Other arguments go on to Expo.
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { cpSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { createServer } from 'node:http';
 import { basename, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import sirv from 'sirv';
 
 const here = import.meta.dirname;
 const root = join(here, '../..');
@@ -23,6 +26,27 @@ function isFree(port) {
   });
 }
 
+function runExpo(...args) {
+  const cli = join(root, 'node_modules/expo/bin/cli');
+  const extra = process.argv.slice(2).filter((argument) => argument !== '--built');
+  const expo = spawn(process.execPath, [cli, ...args, ...extra], {
+    cwd: here,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // The root's tsconfig.json covers this folder.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Otherwise Expo tries to download a debugger for phones, even offline.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+  });
+  process.on('exit', () => expo.kill());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+  return expo;
+}
+
 let port = Number(process.env.PORT ?? 8081);
 while (!(await isFree(port))) {
   if (process.env.PORT) {
@@ -35,23 +59,16 @@ while (!(await isFree(port))) {
 for (const file of VENDOR_FILES)
   cpSync(join(root, file), join(here, 'public/vendor', basename(file)));
 
-const cli = join(root, 'node_modules/expo/bin/cli');
-const args = ['start', here, '--localhost', '--port', String(port), ...process.argv.slice(2)];
-const expo = spawn(process.execPath, [cli, ...args], {
-  stdio: ['ignore', 'inherit', 'inherit'],
-  env: {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    // The root's tsconfig.json covers this folder.
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
-    // Otherwise Expo tries to download a debugger for phones, even offline.
-    EXPO_UNSTABLE_HEADLESS: '1',
-  },
-});
-expo.on('exit', (code) => process.exit(code ?? 0));
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
-
 const address = `http://localhost:${port}`;
-while (!(await fetch(`${address}/status`).catch(() => null))) await sleep(300);
-console.log(`\n  Walk Tracking Map is at ${address}\n  The first load takes about a minute.\n`);
+
+if (process.argv.includes('--built')) {
+  const [status] = await once(runExpo('export', '--platform', 'web'), 'exit');
+  if (status !== 0) process.exit(1);
+  createServer(sirv(join(here, 'dist'), { single: true, etag: true })).listen(port, 'localhost');
+} else {
+  runExpo('start', '--localhost', '--port', String(port)).on('exit', (status) =>
+    process.exit(status ?? 1),
+  );
+  while (!(await fetch(`${address}/status`).catch(() => null))) await sleep(300);
+}
+console.log(`\n  Open Walk Tracking Map at ${address}\n`);

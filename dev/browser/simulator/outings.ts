@@ -16,10 +16,11 @@ export function sendWalker({ walker, mapClick }: Simulator, point: LatLon) {
 
 /** Does what a user would have to do first. A new walk begins at `start`. */
 export async function ensureRecording(simulator: Simulator, start: LatLon) {
-  const { recorder, settings } = simulator.features;
+  const { recorder, settings, steps } = simulator.features;
   const { permission } = simulator.services.location;
   if (permission.get() !== 'granted') simulator.whileAway(() => permission.set('granted'));
   simulator.foreground.set(true);
+  if (!settings.get().onboarded) await steps.requestAccess();
   settings.update({ onboarded: true });
   await recorder.ready;
   const state = recorder.active.get()?.state;

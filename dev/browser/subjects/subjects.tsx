@@ -1,7 +1,7 @@
 import { ScenarioList } from '../panel/ScenarioList';
 import type { Phone } from '../simulator/phone';
 import type { PanelSection, Subject } from '../simulator/subject';
-import { dailyServices, dailySubject } from './daily';
+import { dailySubject } from './daily';
 import { deviceSubject } from './device';
 import { filesServices, filesSubject } from './files';
 import { mediaServices, mediaSubject } from './media';
@@ -19,7 +19,6 @@ export function browserServices(phone: Phone) {
   return {
     ...phone.storage,
     ...phone.standIns,
-    ...dailyServices(phone),
     ...mediaServices(phone),
     ...proServices(phone),
     ...filesServices(phone),

@@ -64,7 +64,7 @@ export function driveSimulator(page: Page) {
     /** Moves the walker along a path, or the stroll's first metres. It presses nothing in the app. */
     walk: (way: Path | number) =>
       run(
-        ({ walker }, path) => walker.follow(path),
+        ({ walker, features }, path) => walker.follow(path).then(features.background.settled),
         typeof way === 'number' ? cutAt(strollPath(), way) : way,
       ),
 
