@@ -36,6 +36,7 @@ function fakeICloud() {
     });
     const phone = await createTestWalker({ services: () => ({ cloudStore }) });
     await phone.features.sync.setEnabled(true);
+    await phone.settle();
     return Object.assign(phone, { disk: device.disk });
   }
   return { server, account, runDaemon, addPhone };
