@@ -38,6 +38,7 @@ interface LoadedHistory {
   seq: number;
   today: number;
   days: number;
+  lifelike: boolean;
 }
 
 const pack = (range: TimeRange, fixes: readonly Fix[]) =>
@@ -159,13 +160,16 @@ export function healthStoreStandIn(world: World) {
   };
 
   /** Adds a walk for each of the days before today that no earlier call reached back to. */
-  function loadDays(days: number) {
+  function loadDays(days: number, { lifelike = false } = {}) {
     const today = dayOf(Date.parse(dateIn(clock.timeZone(), clock.now())));
     const oldest = Math.min(today, ...histories.get().map((loaded) => loaded.today - loaded.days));
     const missing = oldest - (today - days);
     if (missing <= 0) return;
     past = undefined;
-    histories.set([...histories.get(), { seq: takeSeqs(missing), today: oldest, days: missing }]);
+    histories.set([
+      ...histories.get(),
+      { seq: takeSeqs(missing), today: oldest, days: missing, lifelike },
+    ]);
   }
 
   return {
@@ -184,7 +188,9 @@ export function healthStoreStandIn(world: World) {
     /** Reaches back to this date last year, leap day or not. */
     loadYear() {
       const today = new Date(dateIn(clock.timeZone(), clock.now()));
-      loadDays(dayOf(today.getTime()) - dayOf(today.setUTCFullYear(today.getUTCFullYear() - 1)));
+      loadDays(dayOf(today.getTime()) - dayOf(today.setUTCFullYear(today.getUTCFullYear() - 1)), {
+        lifelike: true,
+      });
     },
     /** Another app's workout. A relaunch forgets it. */
     add: (workout: Workout) => void added.push({ ...workout, seq: takeSeqs(1) }),

@@ -5,10 +5,12 @@ import type { WeatherReading } from '../../../src/services/weatherProvider';
 import { DAY_MS, HOUR_MS } from '../../../src/time/localDate';
 import { seededRandom } from '../gpsNoise';
 import { HOME, nearbyPaths } from '../town/demoTown';
-import { lengthOf } from '../town/paths';
+import { cutAt, lengthOf } from '../town/paths';
 import { fixesAlong, movedTo, randomStreetPath, WALKING_MPS } from '../town/streetWalks';
 
 const WALK_M = 5000;
+/** From Thursday, the weekday on which 1970 began. */
+const APPETITE = [0.7, 0.9, 1.5, 1.7, 0.6, 0.8, 0.8];
 const NOISE_M = 3;
 const PULSE_GAP_MS = 5000;
 const TRIP = { days: 3, every: 30 };
@@ -82,7 +84,8 @@ export function nearbyWorkouts(today: number): PastWorkout[] {
   );
 }
 
-function dailyWorkout(day: number, historySeed: number, home: LatLon): PastWorkout {
+function dailyWorkout(day: number, history: History): PastWorkout {
+  const { seed: historySeed = 1, home = HOME, lifelike } = history;
   const seed = Math.imul(day, 0x9e3779b1) ^ historySeed;
   const random = seededRandom(seed);
   const abroad = day % TRIP.every < TRIP.days;
@@ -90,13 +93,19 @@ function dailyWorkout(day: number, historySeed: number, home: LatLon): PastWorko
   const sunHour = 7 + 9 * random();
   const tempC = Math.round(7 - 10 * Math.cos((2 * Math.PI * (day - 15)) / 365.25) + 6 * random());
   const sky = SKIES[Math.floor(random() * SKIES.length)]!;
+  const lengthM = lifelike ? WALK_M * APPETITE[day % 7]! * (0.6 + 0.8 * random()) : WALK_M;
+  function streets() {
+    const loop = randomStreetPath({ seed, lengthM });
+    const out = cutAt(loop, lengthM / 2);
+    return lifelike ? [...out, ...out.slice(0, -1).reverse()] : loop;
+  }
   return workoutFor({
     id: `history-${historySeed}-${day}`,
     startedAt: day * DAY_MS + Math.round((sunHour - place.lon / 15) * 3600) * 1000,
-    lengthM: WALK_M,
+    lengthM,
     seed,
     abroad,
-    path: () => movedTo(randomStreetPath({ seed, lengthM: WALK_M }), place),
+    path: () => movedTo(streets(), place),
     weather: { tempC, condition: sky === 'rain' && tempC < 1 ? 'snow' : sky, precipMm: 0 },
   });
 }
@@ -107,12 +116,15 @@ interface History {
   days: number;
   seed?: number;
   home?: LatLon;
+  /** Walks vary around 5 km, longer at weekends, and return the way they went. */
+  lifelike?: boolean;
 }
 
 /**
  * One 5 km walk a day, oldest first, with a fix every 4 m and a tenth of them abroad. A day's walk
  * is the same in every history with the same seed.
  */
-export function walkHistory({ today, days, seed = 1, home = HOME }: History): PastWorkout[] {
-  return Array.from({ length: days }, (_, index) => dailyWorkout(today - days + index, seed, home));
+export function walkHistory(history: History): PastWorkout[] {
+  const { today, days } = history;
+  return Array.from({ length: days }, (_, index) => dailyWorkout(today - days + index, history));
 }
