@@ -1,0 +1,64 @@
+import { trackOf } from '../../geo/filter/filter';
+import { storedFixes } from '../../geo/packedRoute';
+import type { Route, Segment, TimeRange } from '../../geo/route';
+import type { Recording } from './messages';
+
+/** Two receivers never agree exactly, so the other one takes over only if it saw clearly more. */
+const CLEARLY_MORE = { ratio: 1.1, metres: 20 };
+
+function within(route: Route, range: TimeRange): Route {
+  return route.flatMap((segment) => {
+    const startedAt = Math.max(segment.startedAt, range.startedAt);
+    const endedAt = Math.min(segment.endedAt, range.endedAt);
+    const fixes = segment.fixes.filter(({ t }) => t >= startedAt && t <= endedAt);
+    return endedAt > startedAt ? [{ ...segment, startedAt, endedAt, fixes }] : [];
+  });
+}
+
+function without(route: Route, { startedAt, endedAt }: TimeRange): Route {
+  if (endedAt <= startedAt) return route;
+  return [
+    ...within(route, { startedAt: -Infinity, endedAt: startedAt }),
+    ...within(route, { startedAt: endedAt, endedAt: Infinity }),
+  ];
+}
+
+/** The watch may hear of a Finish on the phone late, and have recorded past it. */
+export function watchRoute(recording: Recording): Route {
+  const whole: Segment = {
+    source: 'watch',
+    startedAt: 0,
+    endedAt: recording.t,
+    fixes: storedFixes(recording.fixes),
+  };
+  return recording.stretches.flatMap((stretch) => within([whole], stretch));
+}
+
+/** A pause ends with the next Resume, on whichever device. */
+function pausesOf({ stretches, t }: Recording, phone: Route): TimeRange[] {
+  const resumes = phone
+    .filter((segment, index) => segment.startedAt !== phone[index - 1]?.endedAt)
+    .map((segment) => segment.startedAt);
+  return stretches.flatMap(({ endedAt: pausedAt, isInterrupted }, index) => {
+    const ends = [stretches[index + 1]?.startedAt ?? t, ...resumes.filter((at) => at > pausedAt)];
+    return isInterrupted ? [] : [{ startedAt: pausedAt, endedAt: Math.min(...ends) }];
+  });
+}
+
+/**
+ * One route with one source for each stretch that the watch recorded. `lead` is the device that
+ * started the walk. Merging the same recording again changes nothing.
+ */
+export function mergeRoute(phone: Route, recording: Recording, lead: 'phone' | 'watch'): Route {
+  // The phone goes on recording through a pause that it hears of too late.
+  let route = pausesOf(recording, phone).reduce(without, phone);
+  const beats = (a: number, b: number) => a > b * CLEARLY_MORE.ratio + CLEARLY_MORE.metres;
+
+  for (const stretch of watchRoute(recording)) {
+    const watchM = trackOf([stretch], {}).distanceM;
+    const phoneM = trackOf(within(route, stretch), {}).distanceM;
+    if (lead === 'watch' ? !beats(phoneM, watchM) : beats(watchM, phoneM))
+      route = [...without(route, stretch), stretch].sort((a, b) => a.startedAt - b.startedAt);
+  }
+  return route.length > 0 ? route : phone;
+}
