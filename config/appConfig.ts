@@ -54,7 +54,7 @@ export function appConfig(root: string): ExpoConfig {
       intentFilters: [openWithFilter],
     },
     plugins: [
-      ['expo-router', { root: `${root}/src/app` }],
+      'expo-router',
       // An app built with Xcode 27 stops at launch unless it uses scenes.
       ['expo-build-properties', { ios: { enableSceneSupport: IOS_SCENES !== 'off' } }],
       [

@@ -1,17 +1,22 @@
 // All that can be learnt about the phone builds without Apple's or Google's tools.
 import assert from 'node:assert/strict';
-import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
 import { checkManifest } from './android';
 import { checkBundles } from './bundles';
 import { checkApp, checkWatch, checkWidget } from './ios';
+import { checkLiveCard } from './liveCard';
 import { checkLinking, checkSwiftSyntax } from './modules';
-import { BUILDS, copyProject, expo, type Build } from './workspace';
+import { BUILDS, copyProject, expo, ROOT, type Build } from './workspace';
 
 const scratch = realpathSync(mkdtempSync(join(tmpdir(), 'check-native-')));
-after(() => rmSync(scratch, { recursive: true }));
+// Expo's commands log into a folder beside their project.
+const logs = BUILDS.map(({ folder }) => join(ROOT, folder, '.expo')).filter(
+  (path) => !existsSync(path),
+);
+after(() => [scratch, ...logs].forEach((path) => rmSync(path, { recursive: true, force: true })));
 const copy = copyProject(join(scratch, 'project'));
 
 const check = (claim: string, work: () => unknown) =>
@@ -30,6 +35,9 @@ for (const [index, build] of BUILDS.entries()) {
     check('generates an Xcode project', () => prebuild(build, 'ios'));
     check('embeds both targets, and asks only for what it uses', () => checkApp(ios, build));
     check('has the Live Activity target', () => checkWidget(ios));
+    check('renders the live card', () =>
+      checkLiveCard(join(scratch, `widgets-${index}.js`), build),
+    );
     check('has the watch target', () => checkWatch(ios));
 
     if (build.platforms.includes('android')) {

@@ -58,6 +58,7 @@ export function expo(
   root: string,
   build: Build,
   args: string[],
+  env: Record<string, string> = {},
 ): string {
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
@@ -76,6 +77,7 @@ export function expo(
         APPLE_TEAM_ID: TEAM_ID,
         GOOGLE_MAPS_API_KEY: build.mapsKey,
         IOS_SCENES: '',
+        ...env,
       },
     },
   );
