@@ -8,7 +8,7 @@ let heicDecoder: Promise<typeof heicTo> | undefined;
 function loadHeicDecoder() {
   return (heicDecoder ??= new Promise((resolve, reject) => {
     const script = document.createElement('script');
-    script.src = '/heic-to.js';
+    script.src = '/vendor/heic-to.js';
     script.onload = () => resolve(Reflect.get(window, 'HeicTo') as typeof heicTo);
     script.onerror = () => reject(new Error('The HEIC decoder did not load.'));
     document.head.append(script);

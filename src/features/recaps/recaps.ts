@@ -100,12 +100,13 @@ export function createRecaps(deps: Deps) {
         if (!videoEncoder) throw new Error('This phone can’t make videos.');
         const name = `${fileStem(recap)}.mp4`;
         const writer = await videoEncoder.begin(name, VIDEO);
+        const total = frameCount(recap);
         let done = 0;
         try {
           await drawFrames(checkpoint, async (pixels) => {
             await writer.addFrame(pixels);
             // Each report draws the screen again, which costs more than a frame does.
-            if (++done % 6 === 0) report(done, frameCount(recap));
+            if (++done % 6 === 0) report(done, total);
             await checkpoint();
           });
           return { uri: await writer.finish(), name, mimeType: 'video/mp4' };

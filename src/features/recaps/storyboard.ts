@@ -8,34 +8,29 @@ export const VIDEO = { width: 1080, height: 1920, fps: 24, bitsPerSecond: 6_000_
 /** The home map, and the trips beside it. */
 export const FRAMED_PLACES = 5;
 
-const SECONDS = { home: 7, trip: 1.5, rest: 0.5, count: 0.75, finale: 3 };
-const frames = (seconds: number) => Math.round(seconds * VIDEO.fps);
+/** Seconds of walking, and then of rest. They add up to between 10 and 20. */
+const PACES = {
+  home: { walkS: 7, restS: 0.5 },
+  trip: { walkS: 1.25, restS: 0.75 },
+  finale: { walkS: 0.75, restS: 2.25 },
+  finaleAlone: { walkS: 7, restS: 3.5 },
+};
 
 /** What one frame of the video adds to the one before. */
 export interface Moment {
-  /** Null in the finale, which shows every place at once. */
-  place: Place | null;
-  /** Frames since the scene began. */
-  frame: number;
   walked: Trace;
+  /** Of the walk being drawn. Null in a rest. */
   date: LocalDate | null;
   tally: Tally;
-}
-
-const walkingFrames = (placeIndex: number) =>
-  frames(placeIndex === 0 ? SECONDS.home : SECONDS.trip);
-
-export function frameCount({ places }: Recap): number {
-  const scenes = Math.max(1, Math.min(places.length, FRAMED_PLACES));
-  const walking = walkingFrames(0) + (scenes - 1) * walkingFrames(1);
-  return walking + scenes * frames(SECONDS.rest) + frames(SECONDS.finale);
+  /** In the scene, this one included. */
+  framesLeft: number;
 }
 
 /** Gives each walk an equal part of the frames, and counts it into the tally as it is drawn. */
-function* play(walks: readonly TracedWalk[], length: number, tally: Tally) {
-  for (let frame = 0; frame < length; frame++) {
-    const from = (frame * walks.length) / length;
-    const to = ((frame + 1) * walks.length) / length;
+function* play(walks: readonly TracedWalk[], frames: number, tally: Tally) {
+  for (let frame = 0; frame < frames; frame++) {
+    const from = (frame * walks.length) / frames;
+    const to = ((frame + 1) * walks.length) / frames;
     let walked: Trace = [];
     let date: LocalDate | null = null;
     for (let index = Math.floor(from); index < to; index++) {
@@ -46,29 +41,43 @@ function* play(walks: readonly TracedWalk[], length: number, tally: Tally) {
       date = walk.localDate;
       addToTally(tally, walk, end - start);
     }
-    yield { frame, walked, date, tally };
+    yield { walked, date };
   }
 }
 
-/** Home comes first, then each trip. Walks with no map of their own are counted in the finale. */
-export function* moments(recap: Recap): Generator<Moment> {
+/**
+ * Home comes first, then each trip, then a finale with no place of its own, which counts the walks
+ * that had no map. The scenes share one tally, so they must be played in order.
+ */
+export function scenes(recap: Recap) {
   const tally = emptyTally();
-  const framed = recap.places.slice(0, FRAMED_PLACES);
-  let left = frameCount(recap);
 
-  for (const [index, place] of framed.entries()) {
-    const walking = walkingFrames(index);
-    for (const moment of play(place.walks, walking, tally)) yield { ...moment, place };
-    const date = place.walks.at(-1)!.walk.localDate;
-    for (let rest = 0; rest < frames(SECONDS.rest); rest++)
-      yield { place, frame: walking + rest, walked: [], date, tally };
-    left -= walking + frames(SECONDS.rest);
+  function scene(
+    place: Place | null,
+    walks: readonly TracedWalk[],
+    { walkS, restS }: typeof PACES.home,
+  ) {
+    const frames = (walkS + restS) * VIDEO.fps;
+    function* moments(): Generator<Moment> {
+      let left = frames;
+      for (const step of play(walks, walkS * VIDEO.fps, tally))
+        yield { ...step, tally, framesLeft: left-- };
+      while (left > 0)
+        yield { walked: [], date: null, tally: place ? tally : recap.totals, framesLeft: left-- };
+    }
+    return { place, frames, moments: moments() };
   }
 
+  const framed = recap.places.slice(0, FRAMED_PLACES);
   const played = new Set(framed.flatMap(({ walks }) => walks));
   const others = recap.walks.filter((walk) => !played.has(walk));
-  const counting = framed.length > 0 ? frames(SECONDS.count) : walkingFrames(0);
-  const finale = { place: null, walked: [], date: null };
-  for (const { frame } of play(others, counting, tally)) yield { ...finale, frame, tally };
-  for (let frame = counting; frame < left; frame++) yield { ...finale, frame, tally: recap.totals };
+  return [
+    ...framed.map((place, index) =>
+      scene(place, place.walks, index === 0 ? PACES.home : PACES.trip),
+    ),
+    scene(null, others, framed.length > 0 ? PACES.finale : PACES.finaleAlone),
+  ];
 }
+
+export const frameCount = (recap: Recap) =>
+  scenes(recap).reduce((sum, { frames }) => sum + frames, 0);

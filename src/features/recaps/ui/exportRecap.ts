@@ -24,8 +24,11 @@ export function exportRecap(
       ),
     );
   return recaps.exportVideo(subject.recap, (pause, addFrame) =>
-    disposing(createPen(kit, VIDEO, 1), (pen) =>
-      drawFilm(pen, { ...subject, pause }, () => addFrame(pen.rgba())),
-    ),
+    disposing(createPen(kit, VIDEO, 1), (pen) => {
+      let pixels: Uint8Array | undefined;
+      return drawFilm(pen, { ...subject, pause }, (moved) =>
+        addFrame((pixels = moved || !pixels ? pen.rgba() : pixels)),
+      );
+    }),
   );
 }

@@ -1,76 +1,79 @@
-import { createMapPicture, type MapPicture } from '../../sharing/ui/drawing/mapPicture';
-import { createPen, disposing, type Box, type Pen } from '../../sharing/ui/drawing/pen';
+import { createMapPicture } from '../../sharing/ui/drawing/mapPicture';
+import { createPen, disposing, type Pen } from '../../sharing/ui/drawing/pen';
 import { drawCaption, RIGHT } from '../../sharing/ui/drawing/sheet';
-import { moments, VIDEO, type Moment } from '../storyboard';
-import { createRecapSheet, dayAndMonth, drawRecap, layouts, type RecapDrawing } from './recapSheet';
+import type { Place } from '../recap';
+import { scenes, VIDEO, type Moment } from '../storyboard';
+import { createLiftingFog } from './liftingFog';
+import { createRecapSheet, dayAndMonth, layouts, type RecapDrawing } from './recapSheet';
 
 const FADE_FRAMES = 5;
 const layout = layouts.video;
+const { stage } = layout;
 
-/** Everything above the totals, which each scene replaces. */
-const SCENE = { width: VIDEO.width, height: layout.days.baseline - layout.days.height - 8 };
-const DATE: Box = { x: RIGHT - 180, y: layout.stage.y - 80, width: 184, height: 60 };
+const ABOVE_TOTALS = {
+  x: 0,
+  y: 0,
+  width: VIDEO.width,
+  height: layout.days.baseline - layout.days.height - 8,
+};
+const MAP_AND_CAPTION = { ...ABOVE_TOTALS, y: stage.y, height: ABOVE_TOTALS.height - stage.y };
+const DATE = { x: RIGHT - 170, y: stage.y - 104, width: 174, height: 60 };
 
 /**
  * Draws the video's frames on the pen, one after another. The surface keeps each frame, so the next
- * costs only what moved.
+ * costs only what moved. `onFrame` is told when nothing did.
  */
-export function drawFilm(pen: Pen, drawing: RecapDrawing, onFrame: () => Promise<void>) {
+export async function drawFilm(
+  pen: Pen,
+  drawing: RecapDrawing,
+  onFrame: (moved: boolean) => Promise<void>,
+) {
   const { recap, look } = drawing;
   const sheet = createRecapSheet(pen, layout, drawing);
+  const dateLettering = {
+    font: 'Rounded',
+    size: 44,
+    color: look.secondary,
+    align: 'right',
+  } as const;
 
-  return disposing(createPen(pen.kit, SCENE, pen.scale), async (scene) => {
-    const stage = { map: null as MapPicture | null, behindWalker: null as Box | null };
+  function walkThrough(place: Place, moments: Iterable<Moment>, fogReturns: boolean) {
+    const framing = { box: stage, bounds: place.bounds, walks: place.walks.length };
+    const map = createMapPicture(pen, look, framing);
+    pen.box(MAP_AND_CAPTION, { color: look.paper });
+    map.drawFog();
+    drawCaption(pen, drawing, map, place.name, layout.captionSize);
 
-    async function openScene({ place }: Moment) {
-      stage.map?.dispose();
-      stage.map = stage.behindWalker = null;
-      if (!place) return drawRecap(scene, layout, drawing);
-      const framing = { box: layout.stage, bounds: place.bounds, walks: place.walks.length };
-      stage.map = createMapPicture(scene, look, framing);
-      createRecapSheet(scene, layout, drawing).drawBackdrop();
-      stage.map.show();
-      drawCaption(scene, drawing, stage.map, place.name, layout.captionSize);
-    }
-
-    /** Returns the parts of the scene that changed. */
-    function advance(map: MapPicture, { walked, date }: Moment): Box[] {
-      const changed = [stage.behindWalker, map.clear(walked)].filter((box) => box !== null);
-      for (const box of changed) map.show(box);
-      const walker = walked.at(-1)?.at(-1);
-      stage.behindWalker = walker ? map.drawWalker(walker) : null;
-
-      scene.box(DATE, { color: look.paper });
-      const lettering = {
-        font: 'Rounded',
-        size: 44,
-        color: look.secondary,
-        align: 'right',
-      } as const;
-      if (date) scene.text(dayAndMonth(date), { x: RIGHT, y: DATE.y + DATE.height / 2 }, lettering);
-      return [...changed, DATE];
-    }
-
-    sheet.drawBackdrop();
-    let counted = -1;
-    let opening = true;
-    try {
-      for (const moment of moments(recap)) {
-        if (moment.frame === 0) await openScene(moment);
-        const changed = stage.map ? advance(stage.map, moment) : [];
-        const showScene = (alpha: number) =>
-          pen.layer(scene, { x: 0, y: 0 }, { alpha, blend: alpha < 1 ? 'SrcOver' : 'Src' });
-        // Each step covers its share of what is left of the last scene, so the fade is even.
-        if (moment.frame < FADE_FRAMES) showScene(opening ? 1 : 1 / (FADE_FRAMES - moment.frame));
-        else for (const box of changed) pen.within(box, 0, () => showScene(1));
-        opening &&= moment.frame < FADE_FRAMES;
-
-        if (moment.tally.walks !== counted) sheet.drawTally(moment.tally);
-        counted = moment.tally.walks;
-        await onFrame();
+    return disposing(createLiftingFog(pen, map), async (fog) => {
+      for (const { walked, date, tally, framesLeft } of moments) {
+        fog.clear(walked);
+        sheet.drawTally(tally);
+        if (date) {
+          pen.box(DATE, { color: look.paper });
+          pen.text(dayAndMonth(date), { x: RIGHT, y: DATE.y + DATE.height / 2 }, dateLettering);
+        }
+        // Each step covers its share of what still shows, so the fade is even.
+        const fading = fogReturns && framesLeft <= FADE_FRAMES;
+        if (fading) map.drawFog(1 / framesLeft);
+        await onFrame(date !== null || fading);
       }
-    } finally {
-      stage.map?.dispose();
-    }
-  });
+    });
+  }
+
+  function showAll(moments: Iterable<Moment>) {
+    return disposing(createPen(pen.kit, ABOVE_TOTALS, pen.scale), async (poster) => {
+      await createRecapSheet(poster, layout, drawing).drawPictures();
+      let fadeLeft = FADE_FRAMES;
+      for (const { tally } of moments) {
+        const fading = fadeLeft > 0;
+        if (fading) pen.layer(poster, ABOVE_TOTALS, 1 / fadeLeft--);
+        await onFrame(sheet.drawTally(tally) || fading);
+      }
+    });
+  }
+
+  sheet.drawBackdrop();
+  const all = scenes(recap);
+  for (const [index, { place, moments }] of all.entries())
+    await (place ? walkThrough(place, moments, !!all[index + 1]?.place) : showAll(moments));
 }

@@ -2,7 +2,7 @@ import { counted, formatCount, formatDate, formatDistance } from '../../../text/
 import { addDays, type LocalDate } from '../../../time/localDate';
 import type { MediaItem } from '../../media/mediaItem';
 import { createMapPicture } from '../../sharing/ui/drawing/mapPicture';
-import { disposing, grown, type Box, type Pen } from '../../sharing/ui/drawing/pen';
+import { grown, type Box, type Pen } from '../../sharing/ui/drawing/pen';
 import {
   capitals,
   COLUMN,
@@ -21,18 +21,18 @@ import { FRAMED_PLACES } from '../storyboard';
 /** Heights from the top, in layout units. */
 export const layouts = {
   poster: {
-    heading: 78,
-    titleSize: 124,
+    heading: 74,
+    titleSize: 116,
     stage: { x: MARGIN, y: 240, width: COLUMN, height: 716 },
     captionSize: 24,
-    days: { baseline: 1082, height: 58 },
+    days: { baseline: 1080, height: 62 },
     figures: { rows: [1162], size: 60 },
     footer: 1292,
   },
   // Story apps cover the top and bottom of a video with their own controls.
   video: {
-    heading: 160,
-    titleSize: 148,
+    heading: 156,
+    titleSize: 140,
     stage: { x: MARGIN, y: 352, width: COLUMN, height: 880 },
     captionSize: 32,
     days: { baseline: 1384, height: 64 },
@@ -50,7 +50,8 @@ export interface RecapDrawing extends Style {
   pause: () => Promise<void>;
 }
 
-const TRIP_WIDTH = 208;
+/** By the number of trips. */
+const TRIP_WIDTHS = [0, 280, 260, 208, 176];
 const GAP = 20;
 const NAMED_TOWNS = 5;
 
@@ -80,113 +81,117 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
     });
   }
 
-  function drawDays({ days }: Tally) {
+  const longestDay = bestDay(recap.totals);
+  const drawnDays = new Map<LocalDate, number>();
+  const drawnRows: string[] = [];
+
+  function drawDay(date: LocalDate, index: number, walkedM: number) {
     const { baseline, height: tallest } = layout.days;
-    const best = bestDay(recap.totals);
-    const width = dayWidth * 0.62;
-    pen.box(
-      { x: 0, y: baseline - tallest - 2, width: RIGHT + MARGIN, height: tallest + 4 },
-      { color: look.paper },
-    );
-    dates.forEach((date, index) => {
-      const walkedM = days.get(date) ?? 0;
-      const height = Math.max(3, (tallest * walkedM) / (best?.distanceM || 1));
-      const color = walkedM === 0 ? look.rule : date === best?.date ? look.highlight : look.bar;
-      const x = MARGIN + (index + 0.5) * dayWidth - width / 2;
-      pen.box({ x, y: baseline - height, width, height }, { color }, width > 4 ? 5 : 0);
-    });
+    // Whole pixels, or a year's thin bars would shimmer.
+    const snap = (length: number) => Math.round(length * pen.scale) / pen.scale;
+    const width = Math.max(1 / pen.scale, snap(Math.min(10, dayWidth * 0.55)));
+    const x = snap(MARGIN + (index + 0.5) * dayWidth - width / 2);
+    const height = Math.max(3, width, (tallest * walkedM) / (longestDay?.distanceM || 1));
+    const color = walkedM === 0 ? look.rule : date === longestDay?.date ? look.highlight : look.bar;
+    pen.box({ x, y: baseline - tallest, width, height: tallest }, { color: look.paper });
+    pen.box({ x, y: baseline - height, width, height }, { color }, width > 4 ? width / 2 : 0);
+    drawnDays.set(date, walkedM);
   }
 
   async function drawPlace(place: Place | undefined, box: Box) {
-    const framing = { box, bounds: place?.bounds ?? null, walks: place?.walks.length ?? 0 };
-    return disposing(createMapPicture(pen, look, framing), async (map) => {
-      for (const { trace } of place?.walks ?? []) {
-        map.clear(trace);
-        await pause();
-      }
-      map.show();
-      return { box, unitsPerM: map.unitsPerM };
+    const traces = place?.walks.map(({ trace }) => trace) ?? [];
+    const map = createMapPicture(pen, look, {
+      box,
+      bounds: place?.bounds ?? null,
+      walks: traces.length,
     });
+    await map.draw(traces, pause);
+    return map;
+  }
+
+  function drawBackdrop() {
+    const [month = '', year = ''] = formatDate(recap.dates.from, 'month').split(' ');
+    const words =
+      recap.period === 'year'
+        ? { kicker: 'A year on foot', title: year }
+        : { kicker: `A month on foot · ${year}`, title: month };
+    const { towns } = recap;
+    const unnamed =
+      towns.length > NAMED_TOWNS ? [counted(towns.length - NAMED_TOWNS, 'more town')] : [];
+    pen.clear(look.paper);
+    drawHeading(pen, look, {
+      ...words,
+      y: layout.heading,
+      size: layout.titleSize,
+      maxWidth: COLUMN - recap.photos.length * 128,
+    });
+    drawCalendar();
+    drawFooter(pen, look, [...towns.slice(0, NAMED_TOWNS), ...unnamed].join(' · '), layout.footer);
+  }
+
+  /** Prints dropped beside the title. */
+  async function drawPhotos() {
+    for (const [index, item] of recap.photos.entries()) {
+      const photo = await drawing.loadPhoto(item);
+      if (!photo) continue;
+      const fromRight = recap.photos.length - 1 - index;
+      const centre = {
+        x: RIGHT - 70 - fromRight * 114,
+        y: layout.stage.y - 104 - (fromRight % 2) * 8,
+      };
+      const print = grown({ ...centre, width: 0, height: 0 }, 64);
+      pen.turned([5, -3, 4][fromRight] ?? 0, centre, () => {
+        pen.box(grown(print, 2), { color: 'black', alpha: 0.12 }, 16);
+        pen.box(print, { color: look.print }, 14);
+        pen.within(grown(print, -6), 9, () => pen.photo(photo, grown(print, -5)));
+      });
+    }
+  }
+
+  /** Each place has a map at its own scale: home large, and the trips in a column beside it. */
+  async function drawPlaces() {
+    const [home, ...trips] = recap.places.slice(0, FRAMED_PLACES);
+    const { stage, captionSize } = layout;
+    const tripWidth = TRIP_WIDTHS[trips.length] ?? 0;
+    const width = trips.length > 0 ? COLUMN - tripWidth - GAP : COLUMN;
+    const map = await drawPlace(home, { ...stage, width });
+    if (home) drawCaption(pen, drawing, map, home.name, captionSize);
+
+    const label = captionSize * 2;
+    const pitch = (stage.height + label) / trips.length;
+    for (const [index, trip] of trips.entries()) {
+      const [top, bottom] = [index, index + 1].map(
+        (edge) => stage.y + 2 * Math.round((edge * pitch) / 2),
+      ) as [number, number];
+      const box = {
+        x: RIGHT - tripWidth,
+        y: top,
+        width: tripWidth,
+        height: bottom - top - label,
+      };
+      await drawPlace(trip, box);
+      const lettering = {
+        font: 'Rounded',
+        size: captionSize * 0.78,
+        minSize: 15,
+        color: look.text,
+        maxWidth: tripWidth,
+      } as const;
+      pen.text(trip.name, { x: box.x, y: bottom - label + captionSize * 0.98 }, lettering);
+    }
   }
 
   return {
-    drawBackdrop() {
-      const [month = '', year = ''] = formatDate(recap.dates.from, 'month').split(' ');
-      const words =
-        recap.period === 'year'
-          ? { kicker: 'A year on foot', title: year }
-          : { kicker: `A month on foot · ${year}`, title: month };
-      const { towns } = recap;
-      const unnamed =
-        towns.length > NAMED_TOWNS ? [counted(towns.length - NAMED_TOWNS, 'more town')] : [];
-      pen.clear(look.paper);
-      drawHeading(pen, look, {
-        ...words,
-        y: layout.heading,
-        size: layout.titleSize,
-        maxWidth: COLUMN - recap.photos.length * 128,
-      });
-      drawCalendar();
-      drawFooter(
-        pen,
-        look,
-        [...towns.slice(0, NAMED_TOWNS), ...unnamed].join(' · '),
-        layout.footer,
-      );
+    drawBackdrop,
+
+    /** Everything but the totals. */
+    async drawPictures() {
+      drawBackdrop();
+      await drawPlaces();
+      await drawPhotos();
     },
 
-    /** Prints dropped beside the title. */
-    async drawPhotos() {
-      for (const [index, item] of recap.photos.entries()) {
-        const photo = await drawing.loadPhoto(item);
-        if (!photo) continue;
-        const fromRight = recap.photos.length - 1 - index;
-        const centre = {
-          x: RIGHT - 70 - fromRight * 114,
-          y: layout.stage.y - 104 - (fromRight % 2) * 8,
-        };
-        const print = grown({ ...centre, width: 0, height: 0 }, 64);
-        pen.turned([5, -3, 4][fromRight] ?? 0, centre, () => {
-          pen.box(grown(print, 2), { color: 'black', alpha: 0.12 }, 16);
-          pen.box(print, { color: look.print }, 14);
-          pen.within(grown(print, -6), 9, () => pen.photo(photo, grown(print, -5)));
-        });
-      }
-    },
-
-    /** Each place has a map at its own scale: home large, and the trips in a column beside it. */
-    async drawPlaces() {
-      const [home, ...trips] = recap.places.slice(0, FRAMED_PLACES);
-      const { stage, captionSize } = layout;
-      const tripWidth = trips.length > 2 ? TRIP_WIDTH : TRIP_WIDTH + 96;
-      const width = trips.length > 0 ? COLUMN - tripWidth - GAP : COLUMN;
-      const map = await drawPlace(home, { ...stage, width });
-      if (home) drawCaption(pen, drawing, map, home.name, captionSize);
-
-      const label = captionSize + 20;
-      const pitch = (stage.height + label) / trips.length;
-      for (const [index, trip] of trips.entries()) {
-        const [top, bottom] = [index, index + 1].map(
-          (edge) => stage.y + 2 * Math.round((edge * pitch) / 2),
-        ) as [number, number];
-        const box = {
-          x: RIGHT - tripWidth,
-          y: top,
-          width: tripWidth,
-          height: bottom - top - label,
-        };
-        await drawPlace(trip, box);
-        const lettering = {
-          font: 'Rounded',
-          size: captionSize * 0.78,
-          minSize: 15,
-          color: look.text,
-          maxWidth: tripWidth,
-        } as const;
-        pen.text(trip.name, { x: box.x, y: bottom - label * 0.58 }, lettering);
-      }
-    },
-
+    /** Draws only what differs from the last tally, and returns whether anything did. */
     drawTally(tally: Tally) {
       const best = bestDay(tally);
       // A walk counts from its first step. The slack is for shares that sum to a hair over one.
@@ -203,22 +208,31 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
       ];
       const { rows, size } = layout.figures;
       const inRow = figures.length / rows.length;
+      let moved = false;
       rows.forEach((y, row) => {
+        const shown = figures.slice(row * inRow, (row + 1) * inRow);
+        if (drawnRows[row] === JSON.stringify(shown)) return;
+        drawnRows[row] = JSON.stringify(shown);
         pen.box(
           { x: 0, y: y - size / 2, width: RIGHT + MARGIN, height: size * 1.5 },
           { color: look.paper },
         );
-        drawFigures(pen, look, figures.slice(row * inRow, (row + 1) * inRow), y, size);
+        drawFigures(pen, look, shown, y, size);
+        moved = true;
       });
-      drawDays(tally);
+      dates.forEach((date, index) => {
+        const walkedM = tally.days.get(date) ?? 0;
+        if (drawnDays.get(date) === walkedM) return;
+        drawDay(date, index, walkedM);
+        moved = true;
+      });
+      return moved;
     },
   };
 }
 
 export async function drawRecap(pen: Pen, layout: Layout, drawing: RecapDrawing) {
   const sheet = createRecapSheet(pen, layout, drawing);
-  sheet.drawBackdrop();
+  await sheet.drawPictures();
   sheet.drawTally(drawing.recap.totals);
-  await sheet.drawPlaces();
-  await sheet.drawPhotos();
 }

@@ -3,7 +3,7 @@ import { createCoverage } from '../../../../geo/coverage';
 import { CLEAR_RADIUS_M, uncover } from '../../../../geo/uncover';
 import type { Trace } from '../../trace';
 import type { Look } from './looks';
-import { createPen, grown, type Box, type Pen, type Point } from './pen';
+import type { Box, Ink, Outline, Pen, Point } from './pen';
 import { project } from './projection';
 
 const CORNER = 20;
@@ -11,6 +11,7 @@ const SPECK_PITCH = 28;
 /** A picture has more pixels than a screen has points, so it takes finer outlines. */
 const EXTRA_ZOOM = 2.5;
 const MOST_VERTICES = 100_000;
+const TRACES_AT_ONCE = 12;
 const NOWHERE: Bounds = { south: 0, west: 0, north: 0, east: 0 };
 
 interface Framing {
@@ -22,70 +23,86 @@ interface Framing {
 }
 
 /** Evenly spaced points along a line. */
-function* along(line: readonly Point[], spacing: number) {
+export function along(line: readonly Point[], spacing: number) {
+  const points: Point[] = [];
   let ahead = 0;
   for (let i = 1; i < line.length; i++) {
-    const [a, b] = [line[i - 1]!, line[i]!];
+    const a = line[i - 1]!;
+    const b = line[i]!;
     const length = Math.hypot(b.x - a.x, b.y - a.y);
     for (; ahead < length; ahead += spacing)
-      yield { x: a.x + ((b.x - a.x) * ahead) / length, y: a.y + ((b.y - a.y) * ahead) / length };
+      points.push({
+        x: a.x + ((b.x - a.x) * ahead) / length,
+        y: a.y + ((b.y - a.y) * ahead) / length,
+      });
     ahead -= length;
   }
+  return points;
+}
+
+export const discs =
+  (centres: readonly Point[], radius: number): Outline =>
+  (path) => {
+    for (const { x, y } of centres) path.addCircle(x, y, radius);
+  };
+
+/** One step of the fog's thinning towards walked ground, made of overlapping discs. */
+function createTerrace(color: string, radius: number) {
+  const spacing = Math.min(radius / 4, 1.5 * Math.sqrt(radius));
+  const stamped = new Set<number>();
+  return {
+    color,
+    radius,
+    /** One disc a square, so a street that is walked daily costs as little as any other. */
+    newCentres: (lines: readonly Point[][]) =>
+      lines
+        .flatMap((line) => along(line, spacing))
+        .filter(({ x, y }) => {
+          const square = Math.round(y / spacing) * 4096 + Math.round(x / spacing);
+          return !stamped.has(square) && stamped.add(square);
+        }),
+  };
 }
 
 export type MapPicture = ReturnType<typeof createMapPicture>;
 
-/**
- * Fog in a box of the pen, which traces clear bit by bit. Each mark is blended so that its order
- * doesn't matter, and so nothing is ever drawn twice. It must be disposed of.
- */
+/** A box of fog on the pen. From the bottom: fog, its terraces, cleared ground and routes. */
 export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: Framing) {
   const { zoom, unitsPerM, pointOf } = project(bounds ?? NOWHERE, box);
-  const [thickest = '', ...thinner] = look.fog;
   const side = Math.sqrt(box.width * box.height);
-  const terraces = thinner.map((color, step) => ({
-    color,
-    radius: CLEAR_RADIUS_M * unitsPerM + side * 0.012 * (thinner.length - step) ** 1.6,
-    stamped: new Set<number>(),
-  }));
+  const terraces = look.terraces.map((color, step) =>
+    createTerrace(
+      color,
+      CLEAR_RADIUS_M * unitsPerM + side * 0.011 * (look.terraces.length - step) ** 1.6,
+    ),
+  );
   const route = {
     color: look.route,
-    stroke: Math.min(9, Math.max(walks > 3 ? 1.3 : side / 200, (walks > 3 ? 7 : 11) * unitsPerM)),
-    alpha: walks > 60 ? 0.5 : walks > 12 ? 0.75 : 1,
+    stroke: Math.min(
+      9,
+      walks > 3 ? Math.max(1.4, 8 * unitsPerM) : Math.max(side / 200, 11 * unitsPerM),
+    ),
+    alpha: walks > 60 ? 0.65 : walks > 12 ? 0.85 : 1,
   };
+  const linesOf = (trace: Trace) => trace.map((line) => line.map(pointOf));
+  const overlay = (draw: () => void) => pen.within(box, CORNER, draw);
 
-  const fog = createPen(pen.kit, box, pen.scale);
-  const walked = createPen(pen.kit, box, pen.scale);
-  walked.clear('transparent');
-  fog.clear(thickest);
-  for (let y = (box.height % SPECK_PITCH) / 2 + SPECK_PITCH / 2; y < box.height; y += SPECK_PITCH)
-    for (let x = (box.width % SPECK_PITCH) / 2 + SPECK_PITCH / 2; x < box.width; x += SPECK_PITCH)
-      fog.dot({ x, y }, 1.3, { color: look.speck });
-
-  function thinFog(lines: readonly Point[][]) {
-    for (const { color, radius, stamped } of terraces) {
-      const spacing = radius / 5;
-      fog.shape(
-        (path) => {
-          for (const line of lines)
-            for (const { x, y } of along(line, spacing / 2)) {
-              // One stamp a square, so a street that is walked daily costs as little as any other.
-              const square = Math.round(y / spacing) * 4096 + Math.round(x / spacing);
-              if (!stamped.has(square)) path.addCircle(x, y, radius);
-              stamped.add(square);
-            }
-        },
-        { color, blend: 'Lighten' },
-      );
-    }
+  function drawFog(alpha = 1) {
+    pen.box(box, { color: look.fog, alpha }, CORNER);
+    const first = (length: number) => ((length % SPECK_PITCH) + SPECK_PITCH) / 2;
+    for (let y = first(box.height); y < box.height; y += SPECK_PITCH)
+      for (let x = first(box.width); x < box.width; x += SPECK_PITCH)
+        pen.dot({ x: box.x + x, y: box.y + y }, 1.4, { color: look.speck, alpha });
   }
 
-  function clearGround(trace: Trace, extent: Bounds) {
+  function drawGround(onto: Pen, trace: Trace, blend?: Ink['blend']) {
+    const extent = boundsOf(trace.flat());
+    if (!extent) return;
     const coverage = createCoverage();
     coverage.add(uncover(trace));
     const bands = coverage.outline({ bounds: extent, zoom: zoom + EXTRA_ZOOM }, MOST_VERTICES);
     const holes = bands[bands.length >> 1]!.flatMap((polygon) => polygon.slice(1));
-    walked.shape(
+    onto.shape(
       (path) => {
         for (const ring of holes)
           path.addPoly(
@@ -93,56 +110,48 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
             true,
           );
       },
-      { color: look.ground, blend: 'DstOver' },
+      { color: look.ground, blend },
     );
   }
 
-  function onPen(position: LatLon): Point {
-    const { x, y } = pointOf(position);
-    return { x: box.x + x, y: box.y + y };
+  function drawRoute(onto: Pen, lines: readonly Point[][]) {
+    for (const line of lines) onto.shape((path) => path.addPoly(line, false), route);
   }
-
-  const overlay = (draw: () => void) => pen.within(box, CORNER, draw);
 
   return {
     box,
     unitsPerM,
-    pointOf: onPen,
+    terraces,
+    pointOf,
+    linesOf,
     overlay,
+    drawFog,
+    drawGround,
+    drawRoute,
 
-    /** Returns the part of the pen that `show` would now change. */
-    clear(trace: Trace): Box | null {
-      const extent = boundsOf(trace.flat());
-      if (!extent) return null;
-      const lines = trace.map((line) => line.map(pointOf));
-      thinFog(lines);
-      clearGround(trace, extent);
-      for (const line of lines) walked.shape((path) => path.addPoly(line, false), route);
-
-      const { x, y } = onPen({ lat: extent.north, lon: extent.west });
-      const far = onPen({ lat: extent.south, lon: extent.east });
-      return grown({ x, y, width: far.x - x, height: far.y - y }, terraces[0]!.radius + 2);
-    },
-
-    show: (part = box) =>
-      pen.within(part, 0, () =>
-        overlay(() => {
-          pen.layer(fog, box, { blend: 'Src' });
-          pen.layer(walked, box);
-        }),
-      ),
-
-    /** Returns the part of the pen that it covers. */
-    drawWalker(position: LatLon): Box {
-      const at = onPen(position);
-      pen.dot(at, 13, { color: look.print });
-      pen.dot(at, 8, { color: look.highlight });
-      return grown({ ...at, width: 0, height: 0 }, 16);
-    },
-
-    dispose() {
-      fog.dispose();
-      walked.dispose();
+    /** The finished map, in steps short enough to let the screen respond between them. */
+    async draw(traces: readonly Trace[], pause?: () => Promise<void>) {
+      async function step(draw: () => void) {
+        overlay(draw);
+        await pause?.();
+      }
+      drawFog();
+      const routes: Point[][][] = [];
+      for (const trace of traces) {
+        routes.push(linesOf(trace));
+        await pause?.();
+      }
+      for (const { color, radius, newCentres } of terraces)
+        for (const lines of routes) {
+          const centres = newCentres(lines);
+          if (centres.length > 0) await step(() => pen.shape(discs(centres, radius), { color }));
+        }
+      for (let from = 0; from < traces.length; from += TRACES_AT_ONCE)
+        await step(() => drawGround(pen, traces.slice(from, from + TRACES_AT_ONCE).flat()));
+      for (const lines of routes) {
+        drawRoute(pen, lines);
+        await pause?.();
+      }
     },
   };
 }

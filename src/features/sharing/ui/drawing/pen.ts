@@ -1,15 +1,17 @@
-import type { SkImage, SkPathBuilder, SkPoint, SkRect } from '@shopify/react-native-skia';
+import type { SkImage, SkPath, SkPathBuilder, SkPoint, SkRect } from '@shopify/react-native-skia';
 import type { FontName, Kit } from './kit';
 
 export type Box = SkRect;
 export type Point = SkPoint;
+
+export type Outline = (path: SkPathBuilder) => void;
 
 export interface Ink {
   color: string;
   alpha?: number;
   /** A line's width. Without it, the shape is filled. */
   stroke?: number;
-  blend?: 'SrcOver' | 'DstOver' | 'Lighten' | 'Src';
+  blend?: 'SrcOver' | 'DstOver' | 'Lighten';
 }
 
 export interface Lettering {
@@ -36,20 +38,23 @@ const ALIGNMENT = { left: 0, centre: 0.5, right: 1 };
 
 export type Pen = ReturnType<typeof createPen>;
 
-/** An offscreen surface, measured in layout units of `scale` pixels. It must be disposed of. */
-export function createPen(kit: Kit, size: { width: number; height: number }, scale: number) {
+/** An offscreen surface for an area measured in units of `scale` pixels. It must be disposed of. */
+export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>, scale: number) {
   const { library, typesetter } = kit;
   const { Skia, BlendMode, ClipOp, FilterMode, MipmapMode, PaintStyle, StrokeCap } = library;
-  const [width, height] = [Math.round(size.width * scale), Math.round(size.height * scale)];
+  const [width, height] = [Math.round(area.width * scale), Math.round(area.height * scale)];
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error('There is too little memory to draw the picture.');
   const canvas = surface.getCanvas();
   canvas.scale(scale, scale);
+  canvas.translate(-(area.x ?? 0), -(area.y ?? 0));
   const paint = Skia.Paint();
   paint.setStrokeJoin(library.StrokeJoin.Round);
 
+  let dipped = '';
+
   function dip({ color, alpha = 1, stroke, blend = 'SrcOver' }: Ink) {
-    paint.setColor(Skia.Color(color));
+    if (color !== dipped) paint.setColor(Skia.Color((dipped = color)));
     paint.setAlphaf(alpha);
     paint.setBlendMode(BlendMode[blend]);
     paint.setStyle(stroke ? PaintStyle.Stroke : PaintStyle.Fill);
@@ -85,6 +90,15 @@ export function createPen(kit: Kit, size: { width: number; height: number }, sca
     canvas.restore();
   }
 
+  function withPath(outline: Outline, draw: (path: SkPath) => void) {
+    const builder = Skia.PathBuilder.Make();
+    outline(builder);
+    const path = builder.detach();
+    draw(path);
+    path.dispose();
+    builder.dispose();
+  }
+
   const rounded = (rect: Box, corner: number) => ({ rect, rx: corner, ry: corner });
 
   return {
@@ -94,14 +108,8 @@ export function createPen(kit: Kit, size: { width: number; height: number }, sca
     box: (box: Box, ink: Ink, corner = 0) => canvas.drawRRect(rounded(box, corner), dip(ink)),
     dot: ({ x, y }: Point, radius: number, ink: Ink) => canvas.drawCircle(x, y, radius, dip(ink)),
 
-    shape(outline: (path: SkPathBuilder) => void, ...inks: Ink[]) {
-      const builder = Skia.PathBuilder.Make();
-      outline(builder);
-      const path = builder.detach();
-      for (const ink of inks) canvas.drawPath(path, dip(ink));
-      path.dispose();
-      builder.dispose();
-    },
+    shape: (outline: Outline, ink: Ink) =>
+      withPath(outline, (path) => canvas.drawPath(path, dip(ink))),
 
     /** `at.y` is the middle of the line. Returns the text's width. */
     text(text: string, at: Point, style: Lettering) {
@@ -143,23 +151,21 @@ export function createPen(kit: Kit, size: { width: number; height: number }, sca
     },
 
     /** Copies another surface of the same scale onto this one, pixel for pixel. */
-    layer(source: { snapshot(): SkImage }, at: Point, how: Omit<Ink, 'color'> = {}) {
+    layer(source: { snapshot(): SkImage }, at: Point, alpha = 1) {
       const image = source.snapshot();
       transformed(
         () => canvas.scale(1 / scale, 1 / scale),
-        () =>
-          canvas.drawImage(
-            image,
-            Math.round(at.x * scale),
-            Math.round(at.y * scale),
-            dip({ color: 'black', ...how }),
-          ),
+        () => canvas.drawImage(image, at.x * scale, at.y * scale, dip({ color: 'black', alpha })),
       );
       image.dispose();
     },
 
     within: (box: Box, corner: number, draw: () => void) =>
       transformed(() => canvas.clipRRect(rounded(box, corner), ClipOp.Intersect, corner > 0), draw),
+    inside: (outline: Outline, draw: () => void) =>
+      withPath(outline, (path) =>
+        transformed(() => canvas.clipPath(path, ClipOp.Intersect, false), draw),
+      ),
     turned: (degrees: number, { x, y }: Point, draw: () => void) =>
       transformed(() => canvas.rotate(degrees, x, y), draw),
 

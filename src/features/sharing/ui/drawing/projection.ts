@@ -7,16 +7,16 @@ import {
   yToLat,
   zoomToFit,
 } from '../../../../geo/mercator';
-import type { Point } from './pen';
+import type { Box, Point } from './pen';
 
-const MARGIN = 0.1;
+const MARGIN = 0.09;
 /** Closer than this, a short walk would be one fat blot. */
 const LEAST_WIDTH_M = 700;
 
 export type Projection = ReturnType<typeof project>;
 
-/** Fits the bounds into a frame, with a margin, north up. */
-export function project(bounds: Bounds, { width, height }: { width: number; height: number }) {
+/** Fits the bounds into a box, with a margin, north up. */
+export function project(bounds: Bounds, { x, y, width, height }: Box) {
   const centre = centreOf(bounds);
   const centreY = (latToY(bounds.north) + latToY(bounds.south)) / 2;
   const worldM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(yToLat(centreY) * RADIANS);
@@ -30,8 +30,8 @@ export function project(bounds: Bounds, { width, height }: { width: number; heig
     zoom,
     unitsPerM: world / worldM,
     pointOf: ({ lat, lon }: LatLon): Point => ({
-      x: width / 2 + (wrapLon(lon - centre.lon) / 360) * world,
-      y: height / 2 + (latToY(lat) - centreY) * world,
+      x: x + width / 2 + (wrapLon(lon - centre.lon) / 360) * world,
+      y: y + height / 2 + (latToY(lat) - centreY) * world,
     }),
   };
 }

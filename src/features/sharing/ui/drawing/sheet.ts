@@ -77,7 +77,7 @@ export function drawCaption(
   size = 24,
 ) {
   const { x, width } = map.box;
-  const y = map.box.y + map.box.height + 8 + size;
+  const y = map.box.y + map.box.height + size * 0.9;
   pen.text(name, { x, y }, { font: 'Rounded', size, color: look.text, maxWidth: width - 230 });
 
   const roomM = 130 / map.unitsPerM;

@@ -13,7 +13,7 @@ import type { SharedWalk } from '../../sharing';
 import { endsOf, isHidden, PRIVACY_RADIUS_M } from '../../trace';
 import type { Look } from './looks';
 import { createMapPicture } from './mapPicture';
-import { disposing, grown, type Pen, type Point } from './pen';
+import { grown, type Pen, type Point } from './pen';
 import {
   capitals,
   COLUMN,
@@ -87,26 +87,26 @@ export async function drawWalkPicture(pen: Pen, shared: SharedWalk, style: Style
   drawFooter(pen, look, counts.filter(Boolean).join(' · '), 1288);
 
   const bounds = boundsOf(trace.length > 0 ? trace.flat() : circles);
-  await disposing(createMapPicture(pen, look, { box: MAP, bounds, walks: 1 }), async (map) => {
-    map.clear(trace);
-    map.show();
-    drawCaption(pen, style, map, town);
-    map.overlay(() => {
-      if (extras.markHidden)
-        for (const centre of circles)
-          drawHiddenMark(pen, look, map.pointOf(centre), PRIVACY_RADIUS_M * map.unitsPerM);
-      if (circles.length === 0) for (const end of endsOf(trace)) map.drawWalker(end);
-    });
+  const map = createMapPicture(pen, look, { box: MAP, bounds, walks: 1 });
+  await map.draw([trace]);
+  drawCaption(pen, style, map, town);
+  for (const centre of extras.markHidden ? circles : [])
+    map.overlay(() =>
+      drawHiddenMark(pen, look, map.pointOf(centre), PRIVACY_RADIUS_M * map.unitsPerM),
+    );
+  for (const end of circles.length === 0 ? endsOf(trace) : []) {
+    pen.dot(map.pointOf(end), 14, { color: look.print });
+    pen.dot(map.pointOf(end), 9, { color: look.highlight });
+  }
 
-    const tips: Point[] = [];
-    for (const item of extras.items) {
-      if (item.kind !== 'photo' || isHidden(item, circles) || tips.length === MOST_PINS) continue;
-      const tip = map.pointOf(item);
-      if (tips.some(({ x, y }) => Math.hypot(x - tip.x, y - tip.y) < PIN * 1.2)) continue;
-      const photo = await extras.loadPhoto(item);
-      if (!photo) continue;
-      tips.push(tip);
-      map.overlay(() => drawPin(pen, look, tip, photo));
-    }
-  });
+  const tips: Point[] = [];
+  for (const item of extras.items) {
+    if (item.kind !== 'photo' || isHidden(item, circles) || tips.length === MOST_PINS) continue;
+    const tip = map.pointOf(item);
+    if (tips.some(({ x, y }) => Math.hypot(x - tip.x, y - tip.y) < PIN * 1.2)) continue;
+    const photo = await extras.loadPhoto(item);
+    if (!photo) continue;
+    tips.push(tip);
+    map.overlay(() => drawPin(pen, look, tip, photo));
+  }
 }
