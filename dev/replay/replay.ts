@@ -1,9 +1,9 @@
 import { REFUSALS, tickedAtFirst, type Offer } from '../../src/features/file-import/preview';
 import { pointCount } from '../../src/features/file-import/formats/recording';
-import type { Skipped } from '../../src/features/file-import/scan';
+import { scan, type Skipped } from '../../src/features/file-import/scan';
 import type { Walk } from '../../src/features/walks/walk';
 import { areaM2 } from '../../src/geo/masks';
-import type { FileSource } from '../../src/services/files';
+import type { Files, FileSource } from '../../src/services/files';
 import { createNodePhone, type NodePhone } from '../stand-ins/node/phone';
 
 const UNTICKED: Partial<Record<Offer['kind'], string>> = {
@@ -11,6 +11,13 @@ const UNTICKED: Partial<Record<Offer['kind'], string>> = {
   log: 'An all-day log that is mostly stationary, not a walk.',
   deleted: REFUSALS.deleted,
 };
+
+/** What the readers make of files, before any rule or filter. Only nested zips need a `cache`. */
+export async function readFiles(files: readonly FileSource[], cache?: Files) {
+  const work = { report() {}, async checkpoint() {} };
+  const { kept, skipped } = await scan(files, { files: cache!, work, keep: async (find) => find });
+  return { finds: kept, skipped };
+}
 
 /** Imports what the preview ticks by itself, and lists everything else. */
 export async function importFiles(

@@ -29,7 +29,7 @@ export interface Skipped {
 
 interface Options<Kept> {
   files: Files;
-  work: Work;
+  work: Pick<Work, 'report' | 'checkpoint'>;
   /** Gets each find as it is read, and returns something small to stand for it. */
   keep: (find: Find) => Promise<Kept>;
 }
@@ -57,6 +57,8 @@ interface Bundle {
 
 const PROGRESS_STEPS = 500;
 const GZIP = '\x1f\x8b';
+/** In any encoding. A failed download is often a sign-in page under the track's name. */
+const XML_START = /^[^!-~]*(<(?!!doctype html)|$)/i;
 const WORTH_READING = /\.(gpx|tcx|fit|xml|zip|fwss)(\.gz|\.txt)?$/i;
 const MAC_JUNK = /(^|\/)(__MACOSX\/|\._)/;
 const NOT_OURS = 'This is not a GPX, TCX or FIT file, or an export that holds them.';
@@ -225,7 +227,7 @@ export async function scan<Kept>(
       );
     else if (isStravaList(entry))
       bundle.strava = new Map([...bundle.strava, ...readStravaList(await whole(chunks))]);
-    else if (/^[^!-~]*(<|$)/.test(head)) await readDocument(entry, chunks, bundle);
+    else if (XML_START.test(head)) await readDocument(entry, chunks, bundle);
     else throw new Unreadable(NOT_OURS);
   }
 

@@ -26,6 +26,10 @@ export interface ExportedWorkout extends TimeRange {
 
 const BPM_VALUES = 256;
 
+// Most of an export. A pattern passes over it far faster than an interpreted parser can.
+const OTHER_RECORD = /<Record type="(?!HKQuantityTypeIdentifierHeartRate")[^<>\n]*"(?=\/?>)/g;
+const PROVENANCE = / (?:sourceName|sourceVersion|device|unit|creationDate)="[^"]*"/g;
+
 /** Years of samples come before the workouts they belong to, so each is kept as a single number. */
 function createHeartRateLog() {
   let samples = new Float64Array(1024);
@@ -84,6 +88,7 @@ export function createHealthExport() {
   let workout: ExportedWorkout | null = null;
 
   const format: XmlFormat = {
+    thin: (text) => text.replace(OTHER_RECORD, '<Record').replace(PROVENANCE, ''),
     open(name, attributes, parent) {
       const { type } = attributes;
       if (name === 'Record') {

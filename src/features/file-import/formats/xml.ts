@@ -8,6 +8,8 @@ import { BadValue } from './values';
 export interface XmlFormat {
   open(name: string, attributes: Record<string, string>, parent: string): void;
   close(name: string, text: string, parent: string): void;
+  /** Takes out of a piece of the text what need not be parsed. A piece may end anywhere. */
+  thin?(text: string): string;
 }
 
 /** Faults that cost no data. Apple's own export has the first two. */
@@ -75,7 +77,7 @@ export async function readXml(
         `A text in the file is longer than the limit of ${formatBytes(LIMITS.xmlTextLength)}.`,
       );
     try {
-      parser.write(decoded);
+      parser.write(format?.thin?.(decoded) ?? decoded);
     } catch (error) {
       throw error instanceof BadValue
         ? new Unreadable(`On line ${parser.line}, ${error.message}.`)
