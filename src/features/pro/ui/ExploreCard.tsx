@@ -29,13 +29,9 @@ export function ExploreCard({
 }: PropsWithChildren<Props>) {
   const colors = useColors();
   const { title, pitch } = PRO_FEATURES[feature];
-  const access = accessFor(useLive(useFeatures().pro.standing), holdsData);
-  const lock = LOCK_WORDS[access];
+  const lock = LOCK_WORDS[accessFor(useLive(useFeatures().pro.standing), holdsData)];
   return (
     <Touchable
-      aria-label={[title, access === 'paywall' ? 'locked' : lock, status || pitch]
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => router.push(`/${feature}`)}
       style={[styles.card, picture === 'beside' && styles.beside, { backgroundColor: colors.card }]}
     >
@@ -45,7 +41,9 @@ export function ExploreCard({
           <Text variant="title">{title}</Text>
           {lock && (
             <View style={[styles.lock, { backgroundColor: colors.earnedSoft }]}>
-              <Icon name="lock" size={12} color="earned" />
+              <View role="img" aria-label="Locked:">
+                <Icon name="lock" size={12} color="earned" />
+              </View>
               <Text variant="caption" color="earned">
                 {lock}
               </Text>
