@@ -67,7 +67,7 @@ test('a bad workout stops nothing, is reported, and is taken once it can be read
   await connectHealth(w);
   expect(told(w)).toEqual({
     title: 'Imported 3 walks',
-    message: 'Skipped 1 recorded twice, 1 with no route, 1 that Health couldn’t open.',
+    message: 'Skipped 1 recorded twice, 1 with no route, 1 that couldn’t be read.',
   });
 
   ready = true;
@@ -109,6 +109,19 @@ test('an import that is cancelled or locked out goes on later, and reads each ro
   await w.reopen();
   expect(await count(w)).toBe(62);
   expect(reads.filter((index) => index !== 54)).toHaveLength(59);
+});
+
+test('a full disk stops the import and passes no workout over', async () => {
+  const w = await createTestWalker();
+  w.faults.beforeWrite = ({ what }) => {
+    if (/INTO walks\b/.test(what)) throw new Error('database or disk is full');
+  };
+  await connectHealth(w);
+  expect(w.features.health.importing.state.get().status).toBe('failed');
+
+  w.faults.beforeWrite = undefined;
+  await w.relaunch({ afterMs: 30 * DAY_MS });
+  expect(await count(w)).toBe(2);
 });
 
 test('only Re-import brings back a deleted walk, or any after Delete all data', async () => {

@@ -48,20 +48,10 @@ export async function showsSteps(health: HealthStore, now: number) {
   return (await health.stepsDuring({ startedAt: now - 7 * DAY_MS, endedAt: now })) > 0;
 }
 
-async function readContents(health: HealthStore, workout: Workout) {
-  try {
-    const route = routeOf(workout, await workout.fixes());
-    if (route.every(({ fixes }) => fixes.length === 0)) return 'no-route';
-    const [pulses, ...counts] = await Promise.all([
-      health.heartRateDuring(workout),
-      ...route.map((stretch) => health.stepsDuring(stretch)),
-    ]);
-    const steps = workout.own?.steps ?? Math.round(counts.reduce((sum, count) => sum + count, 0));
-    return { route, pulses, steps };
-  } catch (error) {
-    if (error instanceof HealthLocked) throw error;
-    return 'unreadable';
-  }
+/** A locked phone or a fault of SQLite's disk would fail every workout, and so stops the import. */
+function blameWorkout(error: unknown): Outcome {
+  if (error instanceof HealthLocked || /disk (is full|I\/O)/.test(String(error))) throw error;
+  return 'unreadable';
 }
 
 export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore) {
@@ -73,22 +63,14 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
       await db.run('INSERT OR IGNORE INTO workoutsToRecheck VALUES (?, ?)', [workout.id, giveUpAt]);
   }
 
-  async function take(workout: Workout, revive: boolean): Promise<Outcome | 'later'> {
-    const id = walkIdOf(workout);
-    if (await walks.get(id)) return 'known';
-
-    // It may be a second recording of the active walk, which can be compared only once stored.
-    if (workout.endedAt > (recorder.active.get()?.startedAt ?? Infinity)) {
-      await recheckUntil(workout, clock.now() + RECHECK_FOR_MS);
-      return 'later';
-    }
-    const contents = await readContents(health, workout);
-    if (typeof contents === 'string') {
-      const from = contents === 'no-route' ? workout.endedAt : clock.now();
-      await recheckUntil(workout, from + RECHECK_FOR_MS);
-      return contents;
-    }
-    const { route, steps, pulses } = contents;
+  async function store(id: string, workout: Workout, revive: boolean): Promise<Outcome> {
+    const route = routeOf(workout, await workout.fixes());
+    if (route.every(({ fixes }) => fixes.length === 0)) return 'no-route';
+    const [pulses, ...counts] = await Promise.all([
+      health.heartRateDuring(workout),
+      ...route.map((stretch) => health.stepsDuring(stretch)),
+    ]);
+    const steps = workout.own?.steps ?? counts.reduce((sum, count) => sum + count, 0);
     const result = await walks.add(
       { id, source: 'imported', route, steps, healthSampleId: workout.id },
       {
@@ -103,10 +85,24 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
     return 'added' in result ? 'imported' : result.refused;
   }
 
+  async function take(workout: Workout, revive: boolean): Promise<Outcome | 'later'> {
+    const id = walkIdOf(workout);
+    if (await walks.get(id)) return 'known';
+
+    // It may be a second recording of the active walk, which can be compared only once stored.
+    const overlapsActive = workout.endedAt > (recorder.active.get()?.startedAt ?? Infinity);
+    const outcome = overlapsActive ? 'later' : await store(id, workout, revive).catch(blameWorkout);
+    if (outcome === 'no-route') await recheckUntil(workout, workout.endedAt + RECHECK_FOR_MS);
+    if (outcome === 'later' || outcome === 'unreadable')
+      await recheckUntil(workout, clock.now() + RECHECK_FOR_MS);
+    return outcome;
+  }
+
   /** Quietly takes workouts whose route came late, or that failed to open. */
-  async function recheck() {
+  async function recheck(stillWanted: () => boolean) {
     const rows = await db.all<{ id: string; giveUpAt: number }>('SELECT * FROM workoutsToRecheck');
     for (const { id, giveUpAt } of rows) {
+      if (!stillWanted()) return;
       const workout = await health.workout(id);
       const outcome = workout && (await take(workout, false));
       const hopeful =
@@ -160,11 +156,11 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
     return enqueue(async () => {
       await recorder.ready;
       if (how === 'afresh') await writeMark(db, CURSOR, { ...START, revive: true });
-      await recheck();
-      const next = await plan();
-      const idle = how === 'automatic' && next.total === 0 && !next.cursor.revive;
-      if (!idle && turn === ownTurn)
-        await job.run((work) => importPages(next, how !== 'automatic', work));
+      const prepare = () => recheck(() => turn === ownTurn).then(plan);
+      // Most returns to the foreground find nothing, and must not flash a progress bar.
+      const planned = how === 'automatic' ? await prepare() : null;
+      if (turn !== ownTurn || (planned?.total === 0 && !planned.cursor.revive)) return;
+      await job.run(async (work) => importPages(planned ?? (await prepare()), !planned, work));
     });
   }
 

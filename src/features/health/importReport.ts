@@ -14,7 +14,7 @@ const SKIP_REASONS: Record<Exclude<Outcome, 'imported'>, string> = {
   duplicate: 'recorded twice',
   deleted: 'that you deleted',
   'no-route': 'with no route',
-  unreadable: 'that Health couldn’t open',
+  unreadable: 'that couldn’t be read',
 };
 
 export const HOW_TO_ALLOW =

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import {
   createTestWalker,
   recordedRoute,
@@ -11,8 +12,8 @@ import { HOUR_MS, MINUTE_MS } from '../../time/localDate';
 const route = straightRoute({ lengthM: 150 });
 const written = (w) => w.standIns.healthStore.written.get();
 
-async function connectedWalker(answer?) {
-  const w = await createTestWalker();
+async function connectedWalker(answer?, options?) {
+  const w = await createTestWalker(options);
   await w.features.steps.requestAccess();
   await connectHealth(w, answer);
   return w;
@@ -99,6 +100,35 @@ test('a locked phone writes a watch’s walk at once, and its late route and ste
   w.standIns.healthStore.locked.set(false);
   await w.reopen();
   expect(written(w)).toMatchObject([{ steps: 411, distanceM: expect.closeTo(300, -1) }]);
+});
+
+test('only the phone that recorded a walk writes it, and heart rate stays off iCloud', async () => {
+  const cloud = memoryCloud();
+  const [first, second] = [
+    await connectedWalker('granted', { cloud }),
+    await connectedWalker('granted', { cloud }),
+  ];
+  async function syncInTurn(...phones) {
+    for (const phone of phones) {
+      await phone.settle();
+      await phone.features.sync.setEnabled(true);
+      await phone.features.sync.now();
+      await phone.settle();
+    }
+  }
+  first.standIns.healthStore.wearsWatch.set(true);
+  first.standIns.weatherProvider.condition.set('rain');
+  const { id, startedAt, endedAt, avgHr } = await first.walk(route);
+  await syncInTurn(first, second);
+  expect(avgHr).not.toBeNull();
+  expect(await second.features.walks.get(id)).toMatchObject({ steps: 200, avgHr: null });
+  expect(await second.features.weather.of(id)).toMatchObject({ condition: 'rain' });
+
+  const halfway = Math.round((startedAt + endedAt) / 2);
+  await second.features.walks.setCuts(id, [{ startedAt: halfway, endedAt }]);
+  await syncInTurn(second, first);
+  expect(written(first)).toMatchObject([{ endedAt: halfway, steps: 100 }]);
+  expect(written(second)).toEqual([]);
 });
 
 const withdrawals = {

@@ -4,6 +4,7 @@ import type { Changes } from '../../live/changes';
 import { createBackoff, createChore } from '../../live/chore';
 import { createQueue } from '../../live/queue';
 import type { HealthStore } from '../../services/healthStore';
+import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
 import type { Steps } from '../steps/steps';
 import type { WalkStore } from '../walks/walkStore';
@@ -35,8 +36,8 @@ export function createWriteBack(deps: WriteBackDeps, health: HealthStore) {
   const { db, changes, walks, steps } = deps;
   const enqueue = createQueue();
 
-  const rowOf = (walkId: string) =>
-    first<OwnWorkout>(db, 'SELECT * FROM ownWorkouts WHERE walkId = ?', [walkId]);
+  const rowOf = (walkId: string, sql: Sql = db) =>
+    first<OwnWorkout>(sql, 'SELECT * FROM ownWorkouts WHERE walkId = ?', [walkId]);
 
   async function forget(tx: Transaction, walkId: string) {
     await tx.run('DELETE FROM ownWorkouts WHERE walkId = ?', [walkId]);
@@ -88,6 +89,8 @@ export function createWriteBack(deps: WriteBackDeps, health: HealthStore) {
     if (type === 'added') {
       if (cause === 'merged' || walk.source === 'imported') return;
       await tx.run('INSERT OR IGNORE INTO ownWorkouts VALUES (?, 0, 0)', [walk.id]);
+    } else if (cause === 'merged' && (await rowOf(walk.id, tx))) {
+      await steps.recount(tx, walk.id);
     }
     await markChanged(tx, walk.id);
   });

@@ -6,7 +6,7 @@ import { createChore } from '../../live/chore';
 import { createLive } from '../../live/live';
 import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
-import { DAY_MS, MINUTE_MS, type LocalDate } from '../../time/localDate';
+import { addDays, dateIn, DAY_MS, MINUTE_MS, type LocalDate } from '../../time/localDate';
 import type { Eraser } from '../settings/eraser';
 import type { WalkStore } from '../walks/walkStore';
 import { lastSevenDays, type Day } from './days';
@@ -28,6 +28,14 @@ export interface DaySteps extends Day {
   estimated: boolean;
   /** False where neither source answers any more, whatever was stored earlier. */
   counting: boolean;
+}
+
+/** What is read once for the whole week. */
+interface Known {
+  stored: Total | undefined;
+  walkedM: number;
+  /** Health has steps on some day, so a day without any is a true zero. */
+  healthTells: boolean;
 }
 
 export interface DailyStepsDeps {
@@ -68,23 +76,21 @@ export function createDailySteps(deps: DailyStepsDeps, sources: StepSources) {
     });
   }
 
-  async function readDay(day: Day, healthTells: boolean): Promise<DaySteps> {
+  async function readDay(day: Day, { stored, walkedM, healthTells }: Known): Promise<DaySteps> {
     const { date, startedAt } = day;
     const soFar = [{ startedAt, endedAt: Math.min(day.endedAt, clock.now()) }];
-    const [sensor, health, healthM, stored, walked] = await Promise.all([
+    const [sensor, health, healthM] = await Promise.all([
       sources.sensorSteps(soFar),
       sources.healthSteps(soFar),
       sources.healthMetres(soFar),
-      totalOn(db, date),
-      walks.totals({ from: date, to: date }),
     ]);
     const counting = healthTells || sensor !== null;
     const shown = (steps: number | null, distanceM: number, estimated = false) => ({
       ...day,
       steps,
       counting,
-      distanceM: Math.max(distanceM, walked.distanceM),
-      estimated: estimated && distanceM > walked.distanceM,
+      distanceM: Math.max(distanceM, walkedM),
+      estimated: estimated && distanceM > walkedM,
     });
     if (!counting) return shown(stored?.steps ?? null, stored?.distanceM ?? 0);
 
@@ -106,10 +112,25 @@ export function createDailySteps(deps: DailyStepsDeps, sources: StepSources) {
     const days = lastSevenDays(now, timeZone);
     lastReading = { goodUntil: now + FULL_READING_GAP_MS, timeZone };
     strideM = await recentStrideM();
-    // If Health tells of any steps this week, then a day without any is a true zero.
     const wholeWeek = [{ startedAt: now - 7 * DAY_MS, endedAt: now }];
     const healthTells = (await sources.healthSteps(wholeWeek)) !== null;
-    week.set(await Promise.all(days.map((day) => readDay(day, healthTells))));
+    const to = dateIn(timeZone, now);
+    const from = addDays(to, -6);
+    const totals = await db.all<Total & { date: LocalDate }>(
+      'SELECT * FROM dailySteps WHERE date >= ?',
+      [from],
+    );
+    const walked = await walks.list({ dates: { from, to } });
+
+    const knownOf = ({ date }: Day) => ({
+      healthTells,
+      stored: totals.find((total) => total.date === date),
+      walkedM: walked.reduce(
+        (sum, walk) => sum + (walk.localDate === date ? walk.distanceM : 0),
+        0,
+      ),
+    });
+    week.set(await Promise.all(days.map((day) => readDay(day, knownOf(day)))));
   }
 
   const update = createChore(deps.background, async () => {

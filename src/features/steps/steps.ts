@@ -26,6 +26,8 @@ export interface Steps {
   onWalk: Live<number | null>;
   /** A finished walk's count from the watch, which the phone's own never replaces. */
   saveWatchCount(tx: Transaction, walkId: string, steps: number): Promise<void>;
+  /** Counts a walk again that another device trimmed. A trim made here does so by itself. */
+  recount(tx: Transaction, walkId: string): Promise<void>;
   /** Resolves once every finished walk has the steps that can be known now. */
   countWalks(): Promise<void>;
   /** Runs inside the transaction that changes a finished walk's steps. */
@@ -92,6 +94,7 @@ export function createSteps(deps: Deps): Steps {
     refresh,
     onWalk: live.onWalk,
     saveWatchCount: finished.saveWatchCount,
+    recount: finished.markDue,
     countWalks: finished.countDue.run,
     onCount: finished.onCount,
   };

@@ -83,6 +83,7 @@ export function createWalkSteps(
 
   return {
     countDue,
+    markDue,
     onCount: (hook: CountHook) => void hooks.push(hook),
     async saveWatchCount(tx: Transaction, walkId: string, steps: number) {
       // A watch that may not read steps reports none.
