@@ -33,10 +33,6 @@ const SKIES = [
   ['unavailable', 'Never available'],
 ] as const;
 
-export function dailyServices(_phone: Phone) {
-  return {};
-}
-
 function Permissions() {
   const { pedometer, healthStore } = useSimulator().services;
   return (
@@ -134,7 +130,10 @@ const scenarios: Scenario[] = [
     check: 8,
     title: 'Delayed weather',
     next: 'The phone is in airplane mode. Press Walk 500 m on the Walker tab, then tap Finish: the summary says “Waiting for connection”. Turn Airplane mode off on the Phone tab, and the weather appears.',
-    before: ({ online }) => online.set(false),
+    before(phone) {
+      allowMotionAndHealth(phone).wearsWatch.set(true);
+      phone.online.set(false);
+    },
   },
   {
     id: 'support',

@@ -1,3 +1,5 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { Banner } from '../../../design/Banner';
 import { Glass } from '../../../design/Glass';
 import { useAction } from '../../../design/useAction';
@@ -15,6 +17,8 @@ function ImportBanner({ health }: { health: Health }) {
   const state = useShown(health.importing.state);
   const resume = useAction(health.connect);
   const { dismiss } = health.importing;
+  // Once seen, the result stays only in Settings.
+  useFocusEffect(useCallback(() => dismiss, [dismiss]));
 
   switch (state.status) {
     case 'idle':

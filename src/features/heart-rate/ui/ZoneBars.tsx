@@ -5,8 +5,10 @@ import { space, useColors } from '../../../design/theme';
 import { formatDuration, formatStopwatch } from '../../../text/format';
 import { zoneFloors } from '../zones';
 
-const ZONE_COLORS = ['info', 'accent', 'earned', 'route', 'danger'] as const;
+const ZONE_COLORS = ['secondary', 'info', 'accent', 'route', 'danger'] as const;
 const ROW = 40;
+/** The chart measures padding while its five bars still span its whole height, in four gaps. */
+const HALF_ROW = (5 * ROW) / 4 / 2;
 const BAR = 12;
 const CAPSULE = { topLeft: 6, topRight: 6, bottomLeft: 6, bottomRight: 6 };
 
@@ -53,7 +55,7 @@ export function ZoneBars({ zoneSeconds, maxHr }: { zoneSeconds: number[]; maxHr:
           xKey="name"
           yKeys={['share', 'track']}
           domain={{ x: [0, 1] }}
-          domainPadding={{ top: ROW / 2, bottom: ROW / 2 }}
+          domainPadding={{ top: HALF_ROW, bottom: HALF_ROW }}
           xAxis={{ lineWidth: 0 }}
           yAxis={[{ lineWidth: 0 }]}
         >

@@ -3,7 +3,7 @@ import { Banner } from '../../../design/Banner';
 import { Icon } from '../../../design/Icon';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
-import { Stat, Stats } from '../../../design/Stat';
+import { Stat } from '../../../design/Stat';
 import { Failure, Loading } from '../../../design/States';
 import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
@@ -65,18 +65,19 @@ function DayCard({ day }: { day: DaySteps }) {
             color={reached ? 'earned' : 'secondary'}
             maxFontSizeMultiplier={1.2}
           >
-            {reached ? 'Goal reached' : `of ${counted(stepGoal, 'step')}`}
+            {reached
+              ? 'Goal reached'
+              : `${Math.floor((100 * steps) / stepGoal)}% of ${counted(stepGoal, 'step')}`}
           </Text>
         </GoalRing>
       </View>
-      <Stats>
+      <View style={styles.pair}>
         <Stat label="Distance" value={formatDistance(day.distanceM, units)} />
-        <Stat label="Of your goal" value={`${Math.floor((100 * steps) / stepGoal)}%`} />
         <Stat
           label={reached ? 'Steps beyond' : 'Steps to go'}
           value={formatCount(Math.abs(stepGoal - steps))}
         />
-      </Stats>
+      </View>
     </Section>
   );
 }
@@ -86,18 +87,19 @@ function WeekCard({ week }: { week: readonly DaySteps[] }) {
   const counts = week.flatMap(({ steps }) => steps ?? []);
   if (counts.length === 0) return null;
   const steps = counts.reduce((sum, count) => sum + count);
+  const reached = counts.filter((count) => count >= stepGoal).length;
   const distanceM = week.reduce((sum, day) => sum + day.distanceM, 0);
   return (
-    <Section title="Last 7 days" padded>
+    <Section
+      title="Last 7 days"
+      footnote={`You reached the dashed line, your goal, on ${counted(reached, 'day')}.`}
+      padded
+    >
       <WeekChart week={week} goal={stepGoal} />
-      <Stats>
+      <View style={styles.pair}>
         <Stat label="Daily average" value={formatCount(steps / counts.length)} />
-        <Stat label="In all" value={formatDistance(distanceM, units)} />
-        <Stat
-          label="Goal met"
-          value={`${counts.filter((count) => count >= stepGoal).length} of 7`}
-        />
-      </Stats>
+        <Stat label="Total distance" value={formatDistance(distanceM, units)} />
+      </View>
     </Section>
   );
 }
@@ -135,4 +137,7 @@ export function TodayScreen() {
   );
 }
 
-const styles = StyleSheet.create({ ring: { alignItems: 'center', paddingVertical: space.s } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: space.m },
+  ring: { alignItems: 'center', paddingVertical: space.s },
+});

@@ -28,7 +28,7 @@ export function WeekChart({ week, goal }: { week: readonly DaySteps[]; goal: num
           xAxis={{ lineWidth: 0 }}
           yAxis={[
             {
-              tickValues: [0, goal],
+              tickValues: [goal],
               lineColor: colors.secondary,
               linePathEffect: <DashPathEffect intervals={[4, 4]} />,
             },
