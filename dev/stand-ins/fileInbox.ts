@@ -1,15 +1,12 @@
-import { createLive } from '../../src/live/live';
 import { createSignal } from '../../src/live/signal';
 import type { FileInbox } from '../../src/services/fileInbox';
 import type { FileSource } from '../../src/services/files';
 
-/** `opened.emit(files)` is "Open with". `picker` answers the file picker, at first by cancelling. */
+/** `opened.emit(files)` is "Open with". Its picker is always cancelled; the browser has a real one. */
 export function fileInboxStandIn(_world: object) {
-  const picker = createLive<FileInbox['pick']>(async () => []);
-  const inbox = {
+  return {
     opened: createSignal<FileSource[]>(),
-    pick: (options) => picker.get()(options),
+    pick: async () => [],
     discard: async () => undefined,
   } satisfies FileInbox;
-  return { ...inbox, picker };
 }

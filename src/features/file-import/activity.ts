@@ -85,6 +85,7 @@ function kindByPace(route: Route): Kind {
 export function kindOf({ planned, route, untimedPoints, activity, title }: Recording): Kind {
   if (planned) return 'planned';
   if (pointCount(route) === 0) return untimedPoints > 0 ? 'untimed' : 'noPositions';
+  if (pointCount(route) === 1) return 'still';
   const stated =
     statedKind(activity ?? '') ?? statedKind(STRAVA_TITLE.exec(title ?? '')?.[1] ?? '');
   return stated ?? kindByPace(route);

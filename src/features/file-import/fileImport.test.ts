@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import { patchCount } from '../../../scripts/check-samples/measures';
 import { createTestWalker } from '../../../test/support/createTestWalker';
 import {
@@ -57,6 +58,17 @@ test('a walk comes with its title, pulse and pause', async () => {
   });
   expect(walk.distanceM).toBeCloseTo(840, -1);
   expect(await walker.world.files.uriOf('cache', 'import-0')).toBeNull();
+});
+
+test('days kept in one track become a walk each, and a misdated point stretches none', async () => {
+  const walker = await createTestWalker();
+  const stray = { ...street(3)[0], t: Date.UTC(1999, 7, 22) };
+  const segments = [[stray, ...street(3), ...street(2)], ...withPause(1)];
+  const skipped = await importFiles(walker, [walkFile(1, { segments, type: 'hiking', bpm: 90 })]);
+  expect(await walker.features.walks.list()).toMatchObject(
+    [600, 300, 300].map((durationS) => ({ durationS, avgHr: 90 })),
+  );
+  expect(skipped).toHaveLength(1);
 });
 
 test('importing twice changes nothing, also in another format or from another device', async () => {
@@ -210,6 +222,37 @@ describe('a Fog of World layer', () => {
     expect(walk.newGroundM).toBeGreaterThan(400);
     await walks.delete(walk.id);
     expect(patches(walker)).toBe(0);
+  });
+
+  test('reaches another phone through iCloud or a backup, and so does its removal', async () => {
+    const cloud = memoryCloud();
+    const [first, synced, restored] = [
+      await createTestWalker({ cloud }),
+      await createTestWalker({ cloud }),
+      await createTestWalker(),
+    ];
+    const state = async (walker) => [await walker.features.fileImport.list(), fogOf(walker)];
+    async function sync(...walkers) {
+      for (const { features, settle } of walkers) {
+        await features.sync.setEnabled(true);
+        await features.sync.now();
+        await settle();
+      }
+    }
+    await importFiles(first, [snapshot(12_000)]);
+    await sync(first, synced);
+    const { uri } = (await first.features.backup.create()).result.file;
+    await restored.features.backup.restore(await first.world.files.open(uri));
+    expect(await state(synced)).toEqual(await state(first));
+    expect(await state(restored)).toEqual(await state(first));
+
+    await undoLatest(synced);
+    await sync(synced, first);
+    expect(await state(first)).toEqual([[], new Map()]);
+
+    await importFiles(first, [snapshot(12_000)]);
+    await sync(first, synced);
+    expect(patches(synced)).toBe(12_000 * 16);
   });
 
   test('keeps all of its ground when an older snapshot is removed', async () => {

@@ -3,6 +3,7 @@ import { Cancelled, type Work } from '../../live/job';
 import type { Files, FileSource } from '../../services/files';
 import { messageOf } from '../../text/messageOf';
 import { localDate } from '../../time/localDate';
+import { BACKUP_MAGIC } from '../backup/backupFile';
 import { isOnFoot, SKIP_REASONS, statedKind } from './activity';
 import { chunksOf, peek, watched, whole, type Chunks } from './formats/chunks';
 import { readFit } from './formats/fit';
@@ -17,6 +18,7 @@ import { readXml } from './formats/xml';
 import { tcxFormat } from './formats/tcx';
 import { readZip, tooManyEntries } from './formats/zip';
 import { formatBytes, LIMITS } from './limits';
+import { outingsOf } from './outings';
 
 /** Tiles that share a `layer` came in the same zip, or were chosen together. */
 export type Find =
@@ -156,7 +158,7 @@ export async function scan<Kept>(
   }
 
   async function keepRecordings(file: string, recordings: Recording[], { strava }: Bundle) {
-    for (const recording of recordings)
+    for (const recording of recordings.flatMap(outingsOf))
       kept.push(await keep({ file, recording: { ...recording, ...strava.get(fileKey(file)) } }));
   }
 
@@ -211,8 +213,8 @@ export async function scan<Kept>(
 
     if (bundle.depth > 0 && isXml(entry) && !/gpx|TrainingCenter|HealthData/.test(head)) return;
     if (head === '') throw new Unreadable('The file is empty.');
-    if (head.startsWith('WALKBACKUP'))
-      throw new Unreadable('This is a backup. To use it, choose Restore in Settings.');
+    if (head.startsWith(BACKUP_MAGIC))
+      throw new Unreadable('This is a backup. In Settings, choose “Restore from a backup”.');
     if (isZip && plain) await readArchive(entry, packed, bundle.depth);
     else if (isZip) await readNestedArchive(entry, chunks, bundle.depth);
     else if (head.startsWith('.FIT', 8))

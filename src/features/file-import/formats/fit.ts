@@ -4,6 +4,7 @@ import { damaged, truncated } from './unreadable';
 
 type Fit = Awaited<ReturnType<FitParser['parseAsync']>>;
 
+const MOST_SESSIONS = 200;
 /** Earlier values count the seconds since the device was switched on. */
 const EARLIEST_TIME = Date.UTC(1989, 11, 31) + 0x10000000 * 1000;
 
@@ -27,6 +28,8 @@ function recordingsIn({ records = [], sessions = [], events = [], sports, file_i
       .map((event) => ({ t: timeOf(event.timestamp), running: event.event_type === 'start' })),
   );
 
+  if (sessions.length > MOST_SESSIONS)
+    throw damaged('it lists more sessions than any watch writes');
   // A watch whose battery ran out wrote no session; a triathlon has one for each sport.
   return (sessions.length > 0 ? sessions : [undefined]).map((session, index): Recording => {
     const from = index === 0 ? -Infinity : timeOf(session?.start_time);

@@ -61,7 +61,9 @@ function createHeartRateLog() {
         return low;
       };
       return Array.from(
-        all.subarray(countBefore(startedAt), countBefore(endedAt + 1)),
+        all
+          .subarray(countBefore(startedAt), countBefore(endedAt + 1))
+          .subarray(0, LIMITS.pointsInWalk),
         (sample) => ({
           t: Math.floor(sample / BPM_VALUES),
           bpm: sample % BPM_VALUES,
