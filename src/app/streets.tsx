@@ -1,0 +1,1 @@
+export { StreetsScreen as default } from '../features/streets/ui/StreetsScreen';

@@ -1,0 +1,141 @@
+import { VectorTile } from '@mapbox/vector-tile';
+import { clipPolyline } from 'lineclip';
+import { PbfReader } from 'pbf';
+import { createPacer } from '../../live/job';
+import type { Category, Place } from '../discoveries/place';
+import { reachablePlaces, type Candidate } from '../discoveries/placeRules';
+import { indexWays } from '../discoveries/wayIndex';
+import { metresPerUnit, TILE_UNITS, toLatLon, type TileId, type TilePoint } from './tileGrid';
+import { lengthOf, stepEnds, stretchesOf, type TileLine } from './tileLines';
+
+export interface NamedWay {
+  name: string;
+  /** Whether it is a path or a track, and so may be a trail as well as a street. */
+  offRoad: boolean;
+  /** Within the tile, in whole units. */
+  line: TileLine;
+}
+
+export interface TileContent {
+  ways: NamedWay[];
+  places: Place[];
+}
+
+type Tags = Record<string, string | number | boolean | undefined>;
+
+const oneOf = (words: string) => new Set<unknown>(words.split(' '));
+
+// Layers, fields and values are those of the OpenMapTiles schema.
+const MAIN_ROADS = oneOf('trunk primary secondary');
+const WALKWAYS = oneOf('trunk primary secondary tertiary minor service track path pier');
+const NOT_OUTDOOR_PATHS = oneOf('corridor platform');
+const FOOT_BARRED = oneOf('no private');
+const FOOT_ALLOWED = oneOf('yes designated permissive official destination');
+const PARKS = oneOf('park garden');
+const LANDMARKS = oneOf('attraction museum castle monument place_of_worship zoo peak volcano');
+
+const CHECK_EVERY_M = 10;
+/** Two layers that draw the same way simplify it apart by no more than this. */
+const SAME_WAY_M = 2;
+/** Short of the far edges, so that a way along one belongs to the next tile alone. */
+const INSIDE = TILE_UNITS - 0.01;
+
+const isWalkway = (tags: Tags) =>
+  WALKWAYS.has(tags.class) && !NOT_OUTDOOR_PATHS.has(tags.subclass) && !tags.indoor;
+
+function isBarred(tags: Tags): boolean {
+  if (FOOT_ALLOWED.has(tags.foot)) return false;
+  const roadTunnel = tags.brunnel === 'tunnel' && MAIN_ROADS.has(tags.class);
+  return FOOT_BARRED.has(tags.foot) || tags.access === 'no' || !!tags.expressway || roadTunnel;
+}
+
+function categoryOf(tags: Tags): Category | null {
+  if (PARKS.has(tags.class)) return 'park';
+  return LANDMARKS.has(tags.class) || tags.subclass === 'artwork' ? 'landmark' : null;
+}
+
+const nameOf = (tags: Tags) => String(tags.name ?? tags['name:latin'] ?? '').trim();
+
+function featuresOf(tile: VectorTile, layerName: string, kind: 'point' | 'line') {
+  const layer = tile.layers[layerName];
+  return Array.from({ length: layer?.length ?? 0 }, (_, i) => layer!.feature(i))
+    .filter(({ type }) => type === (kind === 'point' ? 1 : 2))
+    .map((feature) => {
+      const scale = TILE_UNITS / feature.extent;
+      const lines = () =>
+        feature
+          .loadGeometry()
+          .map((line) => line.map(({ x, y }): [number, number] => [x * scale, y * scale]));
+      return { tags: feature.properties as Tags, lines };
+    });
+}
+
+function candidatesIn(vectorTile: VectorTile, tile: TileId): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const layer of ['poi', 'mountain_peak', 'park']) {
+    for (const { tags, lines } of featuresOf(vectorTile, layer, 'point')) {
+      const category = layer === 'park' ? 'park' : categoryOf(tags);
+      if (!category) continue;
+      for (const point of lines().flat()) {
+        if (point.some((unit) => unit < 0 || unit > INSIDE)) continue;
+        const shape = [[toLatLon(tile, point)]];
+        candidates.push({
+          id: `${tile}/${candidates.length}`,
+          name: nameOf(tags),
+          category,
+          shape,
+        });
+      }
+    }
+  }
+  return candidates;
+}
+
+/** What the app keeps of a tile, without what its buffer repeats. Throws if it is no vector tile. */
+export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileContent> {
+  const pace = createPacer();
+  const reader = new PbfReader(bytes);
+  // The decoder trusts the lengths that it reads, and would run on past the end of a cut file.
+  reader.readFields(() => undefined, null);
+  if (reader.pos !== bytes.length) throw new Error('The tile is cut short.');
+  const vectorTile = new VectorTile(new PbfReader(bytes));
+  const onEarth = (line: TileLine) => line.map((point) => toLatLon(tile, point));
+
+  const walkways = featuresOf(vectorTile, 'transportation', 'line').filter(({ tags }) =>
+    isWalkway(tags),
+  );
+  const linesWhere = (barred: boolean) =>
+    walkways.flatMap(({ tags, lines }) => (isBarred(tags) === barred ? lines().map(onEarth) : []));
+  const open = linesWhere(false);
+  const [nearOpen, nearBarred] = [indexWays(open), indexWays(linesWhere(true))];
+
+  // Names and access are in different layers, which only their geometry connects.
+  function openStretches(line: TileLine) {
+    const count = Math.ceil((lengthOf(line) * metresPerUnit(tile)) / CHECK_EVERY_M);
+    const middles = stepEnds(line, 2 * count).filter((_, i) => i % 2 === 1);
+    const flags = onEarth(middles.map(({ point }) => point)).map(
+      (point) => !nearBarred(point, SAME_WAY_M) || !!nearOpen(point, SAME_WAY_M),
+    );
+    // A single open step amid barred ones is only another way crossing.
+    const isAlone = (i: number) => count > 1 && !flags[i - 1] && !flags[i + 1];
+    return stretchesOf(
+      line,
+      flags.map((isOpen, i) => isOpen && !isAlone(i)),
+    );
+  }
+
+  const ways: NamedWay[] = [];
+  for (const { tags, lines } of featuresOf(vectorTile, 'transportation_name', 'line')) {
+    const name = nameOf(tags);
+    if (!name || !isWalkway(tags)) continue;
+    const offRoad =
+      tags.class === 'track' || (tags.class === 'path' && tags.subclass !== 'pedestrian');
+    const inside = lines().flatMap((line) => clipPolyline(line, [0, 0, INSIDE, INSIDE]));
+    for (const stretch of inside.flatMap(openStretches)) {
+      const line = stretch.map(([x, y]): TilePoint => [Math.round(x), Math.round(y)]);
+      if (lengthOf(line) > 0) ways.push({ name, offRoad, line });
+    }
+    await pace();
+  }
+  return { ways, places: await reachablePlaces(candidatesIn(vectorTile, tile), open) };
+}

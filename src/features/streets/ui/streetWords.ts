@@ -1,0 +1,15 @@
+import { counted, formatCount, formatDistance, MILE_M } from '../../../text/format';
+import type { Units } from '../../settings/settings';
+import type { Street } from '../street';
+import { HOME_RADIUS_M, type HomeGoal } from '../streets';
+
+export const homeRadius = (units: Units) =>
+  units === 'mi' ? `${(HOME_RADIUS_M / MILE_M).toFixed(1)} mi` : `${HOME_RADIUS_M / 1000} km`;
+
+export const goalWords = ({ finished, total }: HomeGoal, units: Units) =>
+  `${formatCount(finished)} of ${counted(total, 'street')} within ${homeRadius(units)}`;
+
+export const leftWords = ({ lengthM, walkedM }: Street, units: Units) =>
+  `${formatDistance(lengthM - walkedM, units)} left`;
+
+export const checkingWords = (walks: number) => `Checking ${counted(walks, 'walk')}…`;
