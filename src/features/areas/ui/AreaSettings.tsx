@@ -6,7 +6,7 @@ import { Section } from '../../../design/Section';
 import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { counted, formatDate } from '../../../text/format';
-import { localDateIn } from '../../../time/localDate';
+import { dateIn } from '../../../time/localDate';
 import { useFeatures } from '../../../useFeatures';
 import { showOnMap } from '../../map/ui/showOnMap';
 import type { Area } from '../areaStore';
@@ -55,7 +55,7 @@ export function AreaSettings() {
           icon="layers"
           tone="info"
           title={area.name}
-          detail={`${counted(area.places, 'place')} · ${formatDate(localDateIn(area.fetchedAt, clock.timeZone()), 'medium')}`}
+          detail={`${counted(area.places, 'place')} · ${formatDate(dateIn(clock.timeZone(), area.fetchedAt), 'medium')}`}
           onPress={() => manage.run(area)}
         />
       ))}
