@@ -42,9 +42,9 @@ export function checkLiveCard(runtimePath: string, build: Build) {
   );
   const script = `${readFileSync(runtimePath, 'utf8')}
     globalThis.__expoWidgetLayout = (${layoutAsText()});
-    JSON.stringify(__expoWidgetRender(props, environment));`;
+    JSON.stringify(__expoWidgetRender(...inputs));`;
   const render = (card: LiveCard, isStale: boolean) =>
-    runInNewContext(script, { props: cardProps(card), environment: { isStale } }) as string;
+    runInNewContext(script, { inputs: [cardProps(card), { isStale }] }) as string;
 
   const walking = render(WALKING, false);
   for (const text of ['1.25 km', '1,700', '"timerInterval":{"lower":1800000000000'])
@@ -54,6 +54,6 @@ export function checkLiveCard(runtimePath: string, build: Build) {
 
   // The extension silently leaves out a view that it doesn't know.
   const known = readFileSync(join(WIDGETS, 'ios/Widgets/DynamicView.swift'), 'utf8');
-  for (const [, view] of walking.matchAll(/"type":"(\w+)","key"/g))
+  for (const [, view] of walking.matchAll(/"type":"(\w+View)"/g))
     assert.ok(known.includes(`case "${view}"`), `the extension can't draw ${view}`);
 }
