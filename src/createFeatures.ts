@@ -51,7 +51,7 @@ export function createFeatures(services: Services) {
 
   const towns = createTowns(base);
   const fog = createFog({ ...base, towns });
-  const explored = createExplored({ ...base, towns, fog });
+  const explored = createExplored({ ...base, towns });
   const walks = createWalkStore({ ...base, towns, fog });
   const recorder = createRecorder({ ...base, fog, walks });
   const whereabouts = createWhereabouts(base);
