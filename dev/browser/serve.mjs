@@ -4,7 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sirv from 'sirv';
 
@@ -12,12 +12,13 @@ const here = import.meta.dirname;
 const root = join(here, '../..');
 
 // The page fetches these by address, so Metro never sees them.
-const VENDOR_FILES = [
-  'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
-  'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
-  'node_modules/maplibre-gl/dist/maplibre-gl.css',
-  'node_modules/heic-to/dist/iife/heic-to.js',
-];
+const VENDOR_FILES = {
+  'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm',
+  'heic-to.js': 'heic-to/dist/iife/heic-to.js',
+  'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'maplibre-gl.css': 'maplibre-gl/dist/maplibre-gl.css',
+  sqlite: '@sqlite.org/sqlite-wasm/dist',
+};
 
 function isFree(port) {
   return new Promise((resolve) => {
@@ -56,8 +57,10 @@ while (!(await isFree(port))) {
   port++;
 }
 
-for (const file of VENDOR_FILES)
-  cpSync(join(root, file), join(here, 'public/vendor', basename(file)));
+for (const [name, source] of Object.entries(VENDOR_FILES))
+  cpSync(join(root, 'node_modules', source), join(here, 'public/vendor', name), {
+    recursive: true,
+  });
 
 const address = `http://localhost:${port}`;
 

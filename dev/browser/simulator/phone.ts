@@ -1,11 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { DATABASE_NAME, sqliteFile } from '../../../src/device/system/sqliteFile';
 import { createLive } from '../../../src/live/live';
-import { writeWhole, type Files } from '../../../src/services/files';
 import { createStandIns } from '../../stand-ins/standIns';
 import { remembered } from '../../stand-ins/world';
 import type { ModelName } from '../frame/models';
 import { createClock } from './clock';
+import { browserDatabaseFile } from './databaseFile';
 import { browserFiles } from './files';
 import { followOwnPosition } from './ownPosition';
 import { keyValueStore } from './storage';
@@ -13,15 +11,6 @@ import { createWalker, STEP_MS } from './walker';
 
 export type PhoneName = 'A' | 'B';
 export type Phone = ReturnType<typeof createPhone>;
-
-function databaseFile(phoneName: PhoneName, files: Files) {
-  const open = (name: string) => openDatabaseAsync(`${phoneName}-${name}`);
-  async function rawFiles() {
-    const bytes = await (await open(DATABASE_NAME)).serializeAsync();
-    return [await writeWhole(files, 'cache', DATABASE_NAME, bytes)];
-  }
-  return sqliteFile({ openDatabaseAsync: open }, { journalMode: 'TRUNCATE', rawFiles });
-}
 
 /** The simulated phone and the world around it, before the app is launched. */
 export function createPhone() {
@@ -52,7 +41,7 @@ export function createPhone() {
     ownPosition: followOwnPosition(walker),
     standIns: createStandIns(world),
     storage: {
-      databaseFile: databaseFile(name, files),
+      databaseFile: browserDatabaseFile(name, files),
       settingsStore: keyValueStore(`${name}.settings`),
       cellStore,
     },

@@ -1,6 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
 
-const OTHER_TAB_AFTER_MS = 700;
 const RELEASE_POLL_MS = 40;
 const RELEASE_POLLS = 250;
 
@@ -27,14 +26,17 @@ async function onceReleased(use: () => Promise<unknown>) {
 }
 
 /** SQLite's files serve one tab at a time. Resolves once this tab has them to itself. */
-export async function claimStorage(onWaiting: () => void) {
-  const waiting = setTimeout(onWaiting, OTHER_TAB_AFTER_MS);
+export async function claimStorage(onOtherTab: () => void) {
+  // A page that was just reloaded may still hold the lock, but only a living tab answers.
+  const tabs = new BroadcastChannel('storage');
+  tabs.onmessage = ({ data }) => data === 'held' && onOtherTab();
+  tabs.postMessage('wanted');
   await new Promise<void>((granted) => {
     void navigator.locks.request('storage', () => new Promise(() => granted()));
   });
-  clearTimeout(waiting);
-  for await (const file of (await folderAt('expo-sqlite')).values())
-    if (file.kind === 'file') await onceReleased(async () => (await file.createWritable()).abort());
+  tabs.onmessage = ({ data }) => data === 'wanted' && tabs.postMessage('held');
+  tabs.postMessage('held');
+  addEventListener('pagehide', () => tabs.close());
 }
 
 /** Must run before the database opens. */

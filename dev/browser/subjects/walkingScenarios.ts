@@ -17,11 +17,11 @@ export const PLACES = {
   'The date line, Fiji': { lat: -16.8, lon: 179.999 },
 };
 
-async function recordAtOnce(simulator: Simulator, lengthM: number) {
+async function atOnce(simulator: Simulator, move: () => Promise<void>) {
   const { speed } = simulator.walker;
   const usual = speed.get();
   speed.set(INSTANT);
-  await recordAlong(simulator, cutAt(strollPath(), lengthM));
+  await move();
   speed.set(usual);
 }
 
@@ -49,8 +49,10 @@ export const walkingScenarios: Scenario[] = [
     title: 'No repeat credit',
     next: 'This route has been walked once. Press Repeat last route on the Walker tab, then tap Finish in the app. There are no new cells and no banner.',
     async after(simulator) {
-      await recordAtOnce(simulator, 500);
-      await simulator.features.recorder.finish();
+      const path = cutAt(strollPath(), 500);
+      await addPastWalk(simulator, path);
+      await atOnce(simulator, () => simulator.walker.follow(path));
+      simulator.walker.placeAt(HOME);
     },
   },
   {
@@ -58,7 +60,7 @@ export const walkingScenarios: Scenario[] = [
     check: 4,
     title: 'Short walk discarded',
     next: 'A walk has been recording for 30 seconds. Tap Finish, then Discard. Walks stays empty.',
-    after: (simulator) => recordAtOnce(simulator, 42),
+    after: (simulator) => atOnce(simulator, () => recordAlong(simulator, cutAt(strollPath(), 42))),
   },
   {
     id: 'location-denied',
