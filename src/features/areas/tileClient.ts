@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Unsubscribe } from '../../live/signal';
 import type { Clock, Network } from '../../services/system';
 import type { TileReply, TileSource } from '../../services/tileSource';
 import { formatDuration } from '../../text/format';
@@ -9,6 +10,7 @@ export const TIMEOUT_MS = 60_000;
 /** The most that OpenFreeMap asks an app to make. */
 const REQUESTS_AT_ONCE = 3;
 const DEFAULT_REST_MS = 60_000;
+const CANCELLED = 'The download was cancelled.';
 const OFFLINE = 'This phone is offline.';
 
 const tileJson = z.object({ tiles: z.array(z.string()).min(1) });
@@ -35,32 +37,31 @@ export function createTileClient({ tileSource, network, clock }: TileClientDeps)
     restUntil = clock.now() + (asked > 0 ? asked : DEFAULT_REST_MS);
   }
 
-  async function send(url: string, signal: AbortSignal): Promise<TileReply> {
+  function send(url: string, signal: AbortSignal): Promise<TileReply> {
     const request = new AbortController();
-    let failure = `${hostOf(url)} could not be reached.`;
-    const giveUp = (reason = failure) => {
-      failure = reason;
-      request.abort();
-    };
-    const onAbort = () => giveUp();
-    signal.addEventListener('abort', onAbort);
-    const stops = [
-      () => signal.removeEventListener('abort', onAbort),
-      clock.after(TIMEOUT_MS, () => giveUp(`${hostOf(url)} took too long to answer.`)),
-      network.online.subscribe((online) => online || giveUp(OFFLINE)),
-    ];
-    try {
-      return await tileSource.get(url, request.signal);
-    } catch (cause) {
-      throw new Error(failure, { cause });
-    } finally {
-      for (const stop of stops) stop();
-    }
+    const stops: Unsubscribe[] = [];
+    return new Promise<TileReply>((resolve, reject) => {
+      // Without waiting for the request, which may never settle if it is aborted amid its body.
+      const giveUp = (reason: string, cause?: unknown) => {
+        reject(new Error(reason, { cause }));
+        request.abort();
+      };
+      const onCancel = () => giveUp(CANCELLED);
+      signal.addEventListener('abort', onCancel);
+      stops.push(
+        () => signal.removeEventListener('abort', onCancel),
+        clock.after(TIMEOUT_MS, () => giveUp(`${hostOf(url)} took too long to answer.`)),
+        network.online.subscribe((online) => online || giveUp(OFFLINE)),
+      );
+      tileSource
+        .get(url, request.signal)
+        .then(resolve, (cause: unknown) => giveUp(`${hostOf(url)} could not be reached.`, cause));
+    }).finally(() => stops.forEach((stop) => stop()));
   }
 
   async function get(url: string, signal: AbortSignal): Promise<Uint8Array> {
     const host = hostOf(url);
-    if (signal.aborted) throw new Error('The download was cancelled.');
+    if (signal.aborted) throw new Error(CANCELLED);
     if (!network.online.get()) throw new Error(OFFLINE);
     if (clock.now() < restUntil) throw busy(host);
     const reply = await send(url, signal);
