@@ -11,7 +11,7 @@ const SOFT_EDGE_FROM_ZOOM = 15;
 const SMOOTH_FROM_ZOOM = 16;
 const MOST_TILES = 4096;
 const WIDEST_MARGIN_TILES = 6;
-/** The margin stops growing once the box holds this many tiles with cleared ground. */
+/** The margin narrows until no more tiles with cleared ground than this are traced, in all bands. */
 const BUSY_TILES = 120;
 
 /**
@@ -49,11 +49,15 @@ function tilesUnder({ bounds }: Viewport, zoom: number, margin: number): TileBox
   };
 }
 
-function isBusy(tileOf: TileOf, { zoom, left, top, right, bottom }: TileBox): boolean {
+function isBusy(
+  tileOf: TileOf,
+  { zoom, left, top, right, bottom }: TileBox,
+  bands: number,
+): boolean {
   const lastColumn = 2 ** zoom - 1;
   let count = 0;
   for (let y = top; y < bottom && count <= BUSY_TILES; y++)
-    for (let x = left; x < right; x++) if (tileOf(zoom, cellId(x & lastColumn, y))) count++;
+    for (let x = left; x < right; x++) if (tileOf(zoom, cellId(x & lastColumn, y))) count += bands;
   return count > BUSY_TILES;
 }
 
@@ -61,7 +65,7 @@ function isBusy(tileOf: TileOf, { zoom, left, top, right, bottom }: TileBox): bo
 export function tilesToDraw(tileOf: TileOf, viewport: Viewport, zoom: number): TileBox {
   for (let margin = WIDEST_MARGIN_TILES; margin > 1; margin >>= 1) {
     const box = tilesUnder(viewport, zoom, margin);
-    if (!isBusy(tileOf, box)) return box;
+    if (!isBusy(tileOf, box, bandsAt(viewport.zoom).length)) return box;
   }
   return tilesUnder(viewport, zoom, 1);
 }

@@ -79,8 +79,8 @@ export function joinPieces(pieces: readonly Piece[]): Piece[][] {
         joined.push(other);
       }
     }
-    const street = Math.min(...joined.map(({ piece }) => piece.piece));
-    streets.push(joined.map(({ piece }) => ({ ...piece, street })));
+    const own = joined.map(({ piece }) => piece).sort((a, b) => a.piece - b.piece);
+    streets.push(own.map((piece) => ({ ...piece, street: own[0]!.piece })));
   }
   return streets;
 }

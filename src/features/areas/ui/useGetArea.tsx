@@ -45,6 +45,8 @@ export function useGetArea() {
         </>
       ),
     );
-    if (agreed) await areas.get(area);
+    const end = agreed && (await areas.get(area));
+    // A download that could not even be noted has no card on which to say why.
+    if (end?.status === 'failed' && !(await areas.unfinished())) throw end.error;
   });
 }
