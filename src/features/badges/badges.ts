@@ -97,7 +97,7 @@ export function createBadges({
     for (const { code } of BADGES) {
       if (stored.get(code)?.walkId === awards[code]?.walkId) continue;
       await write(tx, code, awards[code]);
-      await (awards[code] ? ledger.observed : ledger.dropped)(tx, KIND, code);
+      await ledger.observed(tx, KIND, code);
     }
   }
 

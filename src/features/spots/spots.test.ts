@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import { HOME, type TestWalker } from '../../../test/support/createTestWalker';
 import { createProWalker, restoredCopy, setPlan } from '../../../test/support/proWalker';
 import { readWhole, writeWhole } from '../../services/files';
@@ -95,4 +96,25 @@ test('a view across ±180° holds the spots on both sides', async () => {
   for (const lon of [179.9, -179.9, 0]) await spots.pin({ ...BENCH, lat: -16.8, lon }, null);
   const found = await spots.within({ south: -17, north: -16, west: 179, east: -179 });
   expect(found.map((spot) => Math.abs(spot.lon))).toEqual([179.9, 179.9]);
+});
+
+test('a spot, its new photo and its deletion each reach another phone', async () => {
+  const cloud = memoryCloud();
+  const [one, other] = [await createProWalker({ cloud }), await createProWalker({ cloud })];
+  async function sync(...phones: TestWalker[]) {
+    for (const phone of phones) {
+      await phone.features.sync.setEnabled(true);
+      await phone.features.sync.now();
+    }
+  }
+  const id = await one.features.spots.pin({ ...BENCH, photoUri: await photo(one, 1) }, null);
+  await sync(one, other);
+  const spot = (await other.features.spots.get(id))!;
+  await other.features.spots.edit(spot, { ...BENCH, photoUri: await photo(other, 2) });
+  await sync(other, one);
+  expect(await photoOf(one, id)).toEqual([2]);
+
+  await one.features.spots.delete(id);
+  await sync(one, other);
+  expect(await other.features.spots.count()).toBe(0);
 });

@@ -43,10 +43,10 @@ function DiscoveriesCard() {
   const collected = useCollectedCount().data ?? 0;
   const places = useNearby().data ?? [];
   const next = places.find((place) => place.collectedAt === null);
+  const nearYou = usePlacesNearYou();
   const lines = [
-    usePlacesNearYou(),
-    collected > 0 && `${formatCount(collected)} collected`,
-    next && `Nearest: ${next.name}`,
+    collected > 0 ? `${formatCount(collected)} collected` : nearYou,
+    next && `Next: ${next.name}`,
   ];
   return (
     <ExploreCard
