@@ -1,6 +1,7 @@
 import { getGreatCircleBearing } from 'geolib';
 import { centreOf, type LatLon } from '../../geo/coordinates';
 import { createJob, type Work } from '../../live/job';
+import { compassWord } from '../../text/compassWord';
 import type { Eraser } from '../settings/eraser';
 import type { Region, Towns } from '../towns/towns';
 import { placesNear, placesOfArea } from './areaPlaces';
@@ -18,17 +19,6 @@ import {
   type Square,
 } from './tileGrid';
 
-const WINDS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
-
 interface Deps extends AreaStoreDeps, TileClientDeps {
   eraser: Pick<Eraser, 'register'>;
   towns: Pick<Towns, 'at'>;
@@ -41,7 +31,7 @@ const middleOf = (square: Square) => centreOf(areaBounds(square));
 function nameOf(square: Square, { name, centerLat: lat, centerLon: lon }: Region): string {
   if (squareAt({ lat, lon }) === square) return name;
   const bearing = getGreatCircleBearing({ lat, lon }, middleOf(square));
-  return `${name}, ${WINDS[Math.round(bearing / 45) % 8]}`;
+  return `${name}, ${compassWord(bearing)}`;
 }
 
 /** Areas of the map whose streets and places are kept on the phone. Only `get` sends a request. */

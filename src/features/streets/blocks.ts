@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
+import { pointSchema } from '../../geo/pointSchema';
 import type { Changes } from '../../live/changes';
 import type { Sql } from '../../services/sql';
 import type { System } from '../../services/system';
 import { nameKey } from '../discoveries/place';
-import { pointSchema } from './home';
 import { readPieces, writeStreets, type Block } from './streetRows';
 
 const KIND = 'blockedStreet';

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import type { Database, Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { readMark, writeMark } from '../../db/marks';
 import type { LatLon } from '../../geo/coordinates';
 import { latToY, lonToX } from '../../geo/mercator';
+import { pointSchema } from '../../geo/pointSchema';
 import type { Changes } from '../../live/changes';
 import type { WalkStore } from '../walks/walkStore';
 
@@ -11,11 +11,6 @@ const HOME = 'home';
 /** Starts are counted in squares of this grid, some 50 m wide. */
 const DOORSTEPS_ACROSS = 2 ** 19;
 const NEIGHBOURS = [-1, 0, 1].flatMap((y) => [-1, 0, 1].map((x) => y * DOORSTEPS_ACROSS + x));
-
-export const pointSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
 
 export interface Home extends LatLon {
   /** Whether the user put it there. */
