@@ -12,7 +12,7 @@ import { cloudOf, enterEra, readMembership, saveMembership } from './membership'
 import type { MergeDeps } from './merge';
 
 /** Long enough for a walk and its steps, weather and badges to go up in one file. */
-const GATHER_MS = 3000;
+const GATHER_MS = 1500;
 
 /** The last two wait for the user's answer. */
 export type PauseCause =
