@@ -47,11 +47,7 @@ export function checkPromises(deeds: Deed[], final: Walk[]) {
     if (did === 'trim') assert.equal(walkOf(id)!.cuts.length, 1, `A trim of ${id} was undone.`);
   }
 
-  if (!firstErasure?.done) return;
-  const overruled = since(firstErasure).some(
-    ({ did, phone }) => did === 'keep' || (did === 'erase here' && phone === firstErasure.phone),
-  );
-  if (overruled) return;
+  if (!firstErasure?.done || since(firstErasure).some(({ did }) => did === 'keep')) return;
   for (const { did, id } of deeds.slice(0, deeds.indexOf(firstErasure)))
     if (did === 'upload' && tried('record', id).length > 0)
       assert(!walkOf(id), `${id} outlived Delete all data.`);

@@ -28,8 +28,12 @@ export interface PhoneOptions {
   inMemory?: boolean;
   /** Runs at each launch, before the app does. What it returns replaces those services. */
   services?: (standIns: StandIns, world: World) => Partial<Services> | void;
-  /** Runs once before the first launch, to put files in the phone's folder. */
-  prepare?: (paths: { folder: string; databasePath: string }) => void;
+  /** Runs once before the first launch, to put stored data on the phone. */
+  prepare?: (storage: {
+    folder: string;
+    databasePath: string;
+    stores: Pick<Services, 'settingsStore' | 'cellStore'>;
+  }) => void;
 }
 
 export type NodePhone = ReturnType<typeof createNodePhone>;
@@ -79,7 +83,7 @@ export function createNodePhone(options: PhoneOptions = {}) {
     return { process, standIns, features };
   }
 
-  options.prepare?.({ folder, databasePath });
+  options.prepare?.({ folder, databasePath, stores });
   let app = launch();
 
   function kill() {

@@ -17,6 +17,8 @@ interface Participant {
   stop?: () => unknown;
   /** Drops what is held outside SQLite and the app's folders. */
   forget?: () => unknown;
+  /** A mark that holds none of the user's data, and must stay. */
+  sparedMark?: string;
 }
 
 export type Eraser = ReturnType<typeof createEraser>;
@@ -34,7 +36,10 @@ export function createEraser({ db, files, clock, changes }: Deps) {
         const tables = await tx.all<{ name: string }>(
           `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
         );
-        for (const { name } of tables) await tx.exec(`DELETE FROM "${name}"`);
+        for (const { name } of tables) if (name !== 'marks') await tx.exec(`DELETE FROM "${name}"`);
+        await tx.run('DELETE FROM marks WHERE name NOT IN (SELECT value FROM json_each(?))', [
+          JSON.stringify(participants.flatMap(({ sparedMark }) => sparedMark ?? [])),
+        ]);
         await writeMark(tx, 'erasedAt', clock.now());
         await leave?.(tx);
       });

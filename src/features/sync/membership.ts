@@ -6,7 +6,7 @@ import type { Sql } from '../../services/sql';
 import { eraMarkKey, eraOf } from './cloudKeys';
 import type { Cloud } from './exchange';
 
-const MARK = 'cloud';
+export const MEMBERSHIP_MARK = 'cloud';
 
 /** The iCloud copy that this phone's data belongs with. Null until the first sync. */
 export interface Membership {
@@ -17,10 +17,10 @@ export interface Membership {
   erasure?: 'due' | 'begun';
 }
 
-export const readMembership = (sql: Sql) => readMark<Membership>(sql, MARK);
+export const readMembership = (sql: Sql) => readMark<Membership>(sql, MEMBERSHIP_MARK);
 
 export async function saveMembership<T extends Membership | null>(sql: Sql, membership: T) {
-  await writeMark(sql, MARK, membership);
+  await writeMark(sql, MEMBERSHIP_MARK, membership);
   return membership;
 }
 

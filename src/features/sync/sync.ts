@@ -8,7 +8,7 @@ import type { Eraser } from '../settings/eraser';
 import type { Settings } from '../settings/settings';
 import { forgetFile, knownFiles } from './cloudFiles';
 import { exchange, type Backlog } from './exchange';
-import { cloudOf, enterEra, readMembership, saveMembership } from './membership';
+import { cloudOf, enterEra, MEMBERSHIP_MARK, readMembership, saveMembership } from './membership';
 import type { MergeDeps } from './merge';
 
 /** Long enough for a walk and its steps, weather and badges to go up in one file. */
@@ -115,8 +115,8 @@ export function createSync(deps: Deps): Sync {
     lifecycle.foreground.subscribe((onScreen) => (onScreen || stopGathering) && chore.nudge());
     chore.nudge();
   }
-  // Or the iCloud copy would bring everything straight back.
-  eraser.register({ stop: () => setEnabled(false), forget: () => lastSyncAt.set(null) });
+  // Sync stops, or the iCloud copy would come straight back. That copy can still be deleted later.
+  eraser.register({ stop: () => setEnabled(false), sparedMark: MEMBERSHIP_MARK });
 
   return {
     available: cloudStore !== undefined,
@@ -135,7 +135,7 @@ export function createSync(deps: Deps): Sync {
       chore.nudge();
     },
     async followErasure() {
-      await eraser.eraseAll();
+      await eraser.eraseAll((tx) => saveMembership(tx, null));
       await setEnabled(true);
     },
     hasCloudCopy: async () => (await readMembership(db)) !== null,

@@ -1,0 +1,108 @@
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
+import { createTestWalker, HOME } from '../../../test/support/createTestWalker';
+import { contentsOf, makeEveryKind } from '../../../test/support/everyKind';
+import { createProWalker } from '../../../test/support/proWalker';
+import { readWhole } from '../../services/files';
+import { fileOf } from '../file-import/formats/chunks';
+import { UnusableBackup } from './backupFile';
+
+const backUp = async ({ features }) =>
+  readWhole(features.files, (await features.backup.create()).result.file.uri);
+
+async function restore(walker, bytes) {
+  const end = await walker.features.backup.restore(fileOf('a.walkbackup', bytes));
+  await walker.settle();
+  return end.result ?? end.error;
+}
+
+test('backup, Delete all data and restore give back every kind of record, and the fog', async () => {
+  const walker = await createTestWalker();
+  const { ledger, walks, eraser } = walker.features;
+  await makeEveryKind(walker);
+  const [contents, listed] = [await contentsOf(walker), await walks.list()];
+  expect(new Set(contents.records.map(({ kind }) => kind))).toEqual(new Set(ledger.kinds.keys()));
+
+  const bytes = await backUp(walker);
+  await eraser.eraseAll();
+  expect(await contentsOf(walker)).toEqual({ records: [], routeEnds: [], cells: {} });
+  expect(await restore(walker, bytes)).toMatchObject({ walksAdded: 2, walksAlreadyHere: 0 });
+  await walker.wait(5000);
+  expect(await contentsOf(walker)).toEqual(contents);
+  expect(await walks.list()).toEqual(listed);
+});
+
+test('a restore undoes deletions on every phone, keeps later edits, and deletes nothing', async () => {
+  const cloud = memoryCloud();
+  const [walker, other] = [await createProWalker({ cloud }), await createTestWalker({ cloud })];
+  const { walks, spots } = walker.features;
+  async function sync() {
+    for (const { features } of [walker, other])
+      await features.sync.setEnabled(true).then(features.sync.now);
+  }
+  const deleted = await walker.importWalk(undefined, { title: 'Deleted since' });
+  const renamed = await walker.importWalk(undefined, { title: 'Old title' });
+  const spot = (title) => spots.pin({ ...HOME, title, note: '', photoUri: null }, null);
+  const [bench, oak] = [await spot('Bench'), await spots.get(await spot('Oak'))];
+  await spots.delete(oak.id);
+  const bytes = await backUp(walker);
+
+  await walks.delete(deleted.id);
+  await spots.delete(bench);
+  await spots.edit(oak, { ...oak, note: '', photoUri: null });
+  await walks.rename(renamed.id, 'New title');
+  await walker.importWalk(undefined, { title: 'Added since' });
+  await sync();
+  expect(await restore(walker, bytes)).toMatchObject({
+    walksAdded: 0,
+    walksRevived: 1,
+    walksAlreadyHere: 1,
+  });
+  expect(await restore(walker, bytes)).toMatchObject({ walksRevived: 0, otherRecords: 0 });
+
+  await sync();
+  for (const { features } of [walker, other]) {
+    const titles = (await features.walks.list()).map(({ title }) => title);
+    expect(titles).toEqual(['Deleted since', 'New title', 'Added since']);
+    expect(await features.spots.count()).toBe(2);
+  }
+});
+
+test('a foreign, newer, truncated or damaged file says so and changes nothing', async () => {
+  const [source, walker] = [await createTestWalker(), await createTestWalker()];
+  await source.importWalk();
+  const bytes = await backUp(source);
+  const { ledger, db } = source.features;
+  ledger.register({ name: 'future', schema: z.null(), read: async () => ({ value: null }) });
+  await db.transaction((tx) => ledger.edited(tx, 'future', 'one'));
+  const writes = [];
+  walker.faults.beforeWrite = (write) => writes.push(write);
+
+  for (const [file, words] of [
+    [new TextEncoder().encode('<?xml version="1.0"?><gpx/>'), 'isn’t a backup'],
+    [new Uint8Array(), 'isn’t a backup'],
+    [bytes.with(10, 2), 'newer version'],
+    [await backUp(source), 'newer version'],
+    [bytes.slice(0, -1), 'incomplete'],
+    [Uint8Array.of(...bytes, 0), 'damaged'],
+  ])
+    expect((await restore(walker, file)).message).toContain(words);
+
+  for (let at = 0; at < bytes.length; at++) {
+    expect(await restore(walker, bytes.with(at, bytes[at] ^ 1))).toBeInstanceOf(UnusableBackup);
+    expect(await restore(walker, bytes.slice(0, at))).toBeInstanceOf(UnusableBackup);
+  }
+  expect(writes).toEqual([]);
+});
+
+test('a backup that fills the disk fails and leaves no half of a file', async () => {
+  const walker = await createTestWalker();
+  await walker.importWalk();
+  const names = [];
+  walker.faults.beforeWrite = ({ to, what }) => {
+    if (to === 'files' && names.push(what) === 3) throw new Error('No space left on device');
+  };
+  expect((await walker.features.backup.create()).status).toBe('failed');
+  expect(await walker.features.files.uriOf('cache', names[0])).toBeNull();
+});
