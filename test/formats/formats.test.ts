@@ -6,10 +6,10 @@ import { memoryCloud } from '../../dev/stand-ins/node/memoryCloud';
 import { createTestWalker } from '../support/createTestWalker';
 import { contentsOf } from '../support/everyKind';
 
-const releases = readdirSync(__dirname).filter((name) => /^v\d+$/.test(name));
+const FIXTURES = join(__dirname, '../fixtures/formats');
 
-describe.each(releases)('what %s stored', (release) => {
-  const at = (...names) => join(__dirname, release, ...names);
+describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
+  const at = (...names) => join(FIXTURES, release, ...names);
   const { now, stores, contents } = JSON.parse(readFileSync(at('phone.json'), 'utf8'));
 
   test('on the phone opens, and has the tables of a fresh install', async () => {

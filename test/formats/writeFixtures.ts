@@ -1,14 +1,14 @@
 // Writes a database, cloud copy and backup in today's formats: npx tsx test/formats/writeFixtures.ts v2
-import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { memoryCloud } from '../../dev/stand-ins/node/memoryCloud';
 import { createWalker } from '../../dev/stand-ins/node/walker';
 import { contentsOf, makeEveryKind } from '../support/everyKind';
 
 async function main(release: string) {
-  const folder = join(__dirname, release);
-  // Throws if it exists: what a release wrote must never be written over.
-  mkdirSync(folder);
+  const folder = join(__dirname, '../fixtures/formats', release);
+  if (existsSync(folder))
+    throw new Error(`${folder} exists. What a release wrote must stay as it is.`);
 
   const cloud = memoryCloud();
   const walker = await createWalker({ cloud });
@@ -16,7 +16,7 @@ async function main(release: string) {
   await makeEveryKind(walker);
   await sync.setEnabled(true);
   await sync.now();
-  mkdirSync(join(folder, 'cloud'));
+  mkdirSync(join(folder, 'cloud'), { recursive: true });
   for (const [path, bytes] of cloud.files)
     writeFileSync(join(folder, 'cloud', basename(path)), bytes);
 
