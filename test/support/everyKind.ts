@@ -29,7 +29,7 @@ export async function makeEveryKind(walker: Walker) {
   await recorder.resume();
   await walker.follow([place, shifted(place, 0, 100)]);
   const { id, startedAt } = await recorder.finish();
-  standIns.photoLibrary.add([{ takenAt: startedAt + 5000, position: HOME }]);
+  standIns.photoLibrary.add([{ takenAt: startedAt + 50_000, position: HOME }]);
   const beats = [0, 1, 2].map((i) => ({ t: startedAt + 30_000 + i * 5000, bpm: 110 + i }));
   await features.db.transaction((tx) => features.heartRate.save(tx, id, beats));
   await walks.rename(id, 'Größte “Runde” 散歩 🚶');

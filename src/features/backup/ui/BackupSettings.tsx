@@ -20,8 +20,7 @@ function describeReport(report: RestoreReport, timeZone: string) {
     walksAdded > 0 && `${counted(walksAdded, 'walk')} added`,
     walksRevived > 0 && `${counted(walksRevived, 'deleted walk')} brought back`,
     walksAlreadyHere > 0 && `${counted(walksAlreadyHere, 'walk')} already here`,
-    otherRecords > 0 &&
-      `${counted(otherRecords, 'other item')} restored, such as titles, spots or badges`,
+    otherRecords > 0 && `${counted(otherRecords, 'other item')} restored`,
     walksAdded + walksRevived + otherRecords === 0 && 'Nothing was missing from this phone',
   ]
     .filter(Boolean)

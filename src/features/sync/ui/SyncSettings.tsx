@@ -1,5 +1,4 @@
 import { ActivityIndicator, View } from 'react-native';
-import { ask } from '../../../design/overlays';
 import { ProgressBar } from '../../../design/Progress';
 import { Row, SwitchRow } from '../../../design/Row';
 import { Section } from '../../../design/Section';
@@ -7,41 +6,15 @@ import { Text } from '../../../design/Text';
 import { useColors } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { useFeatures, useLive } from '../../../useFeatures';
-import type { PauseCause, Sync } from '../sync';
+import { questionFor } from './syncQuestions';
 import { describeLastSync, describeOutcome } from './syncWords';
-
-const QUESTIONS: Partial<Record<PauseCause, (sync: Sync) => Promise<void>>> = {
-  async 'other-account'(sync) {
-    const agreed = await ask({
-      title: 'Sync with this iCloud account?',
-      message:
-        'Every walk on this phone is copied to the account that is signed in now, and any walks already there are added to this phone.',
-      choices: [{ value: true, label: 'Sync with this account' }],
-      cancel: 'Not now',
-    });
-    if (agreed) await sync.rejoin();
-  },
-  async 'erased-elsewhere'(sync) {
-    const answer = await ask({
-      title: 'Keep the walks on this phone?',
-      message:
-        'All data was deleted on another device, along with the iCloud copy. If you keep what is here, it goes back to iCloud and your other devices. Deleting can’t be undone.',
-      choices: [
-        { value: 'keep', label: 'Keep and sync again' },
-        { value: 'delete', label: 'Delete here too', look: 'danger' },
-      ],
-      cancel: 'Not now',
-    });
-    if (answer) await (answer === 'keep' ? sync.rejoin() : sync.followErasure());
-  },
-};
 
 function SyncStatus() {
   const { sync } = useFeatures();
   const colors = useColors();
   const outcome = useLive(sync.outcome);
   const progress = useLive(sync.progress);
-  const question = outcome && 'paused' in outcome ? QUESTIONS[outcome.paused] : undefined;
+  const question = questionFor(outcome);
   const act = useAction(() => question?.(sync) ?? sync.now());
   const running = progress.status === 'running';
   const paused = outcome !== null && !('backlog' in outcome);
