@@ -89,6 +89,9 @@ type SwitchRowProps = Pick<Props, 'title' | 'detail' | 'icon' | 'tone' | 'disabl
   onChange: (on: boolean) => void;
 };
 
+// The browser's switch would otherwise turn its thumb teal.
+const WHITE_THUMB = { activeThumbColor: '#FFFFFF' };
+
 export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
   const trackColor = { true: useColors().accent };
   return (
@@ -101,6 +104,7 @@ export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
           onValueChange={onChange}
           disabled={row.disabled}
           trackColor={trackColor}
+          {...WHITE_THUMB}
         />
       }
     />

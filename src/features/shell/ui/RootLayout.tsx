@@ -9,6 +9,7 @@ import { useFeatures, useLive, useStored } from '../../../useFeatures';
 import { StorageFaultScreen } from '../../backup/ui/StorageFaultScreen';
 import { IncomingFiles } from '../../file-import/ui/IncomingFiles';
 import { FollowActiveWalk } from '../../recording/ui/FollowActiveWalk';
+import { SyncPrompts } from '../../sync/ui/SyncPrompts';
 import { WatchPrompts } from '../../watch/ui/WatchPrompts';
 
 function Screens() {
@@ -27,6 +28,7 @@ function Screens() {
       <FollowActiveWalk />
       <IncomingFiles />
       {onboarded && <WatchPrompts />}
+      {onboarded && <SyncPrompts />}
     </>
   );
 }
