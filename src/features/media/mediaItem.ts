@@ -10,13 +10,14 @@ export const mediaRecordSchema = z.object({
   takenAt: z.int(),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  geotagged: z.boolean(),
 });
 
-export type MediaRecord = z.infer<typeof mediaRecordSchema>;
+type MediaRecord = z.infer<typeof mediaRecordSchema>;
 
 export interface StoredMedia extends MediaRecord {
   id: string;
+  /** False where the position is only that of the nearest fix. */
+  geotagged: boolean;
   assetRef: string | null;
 }
 

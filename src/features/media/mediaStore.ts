@@ -72,7 +72,8 @@ export function createMediaStore({ db, ledger, changes, onArrival }: Deps) {
     },
     async write(tx, id, body) {
       if (!body) return remove(tx, id);
-      await put(tx, { ...body.value, id, assetRef: (await get(tx, id))?.assetRef ?? null });
+      const assetRef = (await get(tx, id))?.assetRef ?? null;
+      await put(tx, { ...body.value, id, geotagged: true, assetRef });
       await onArrival(tx, body.value.walkId);
     },
   });
@@ -88,9 +89,10 @@ export function createMediaStore({ db, ledger, changes, onArrival }: Deps) {
         unmatched.delete(item.id);
         const moved = !stored || stored.lat !== item.lat || stored.lon !== item.lon;
         // The first geotag stands, so two devices' roundings of it never chase each other.
-        if (moved && !stored?.geotagged) {
+        if ((moved || item.geotagged) && !stored?.geotagged) {
           await put(tx, item);
-          await ledger.observed(tx, KIND, item.id);
+          // Any device can find the nearest fix, and that guess must never win over a geotag.
+          if (item.geotagged) await ledger.observed(tx, KIND, item.id);
         } else if (stored && stored.assetRef !== item.assetRef) {
           await put(tx, { ...stored, assetRef: item.assetRef });
         }

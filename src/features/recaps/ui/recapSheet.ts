@@ -126,7 +126,13 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
       maxWidth: COLUMN - recap.photos.length * 128,
     });
     drawCalendar();
-    drawFooter(pen, look, [...towns.slice(0, NAMED_TOWNS), ...unnamed].join(' · '), layout.footer);
+    drawFooter(
+      pen,
+      look,
+      [...towns.slice(0, NAMED_TOWNS), ...unnamed].join(' · '),
+      layout.footer,
+      layout.captionSize * 0.84,
+    );
   }
 
   /** Prints dropped beside the title. */

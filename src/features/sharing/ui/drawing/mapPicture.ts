@@ -70,16 +70,14 @@ export type MapPicture = ReturnType<typeof createMapPicture>;
 export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: Framing) {
   const { zoom, unitsPerM, pointOf } = project(bounds ?? NOWHERE, box);
   const side = Math.sqrt(box.width * box.height);
+  const reach = CLEAR_RADIUS_M * unitsPerM;
   const terraces = look.terraces.map((color, step) =>
-    createTerrace(
-      color,
-      CLEAR_RADIUS_M * unitsPerM + side * 0.011 * (look.terraces.length - step) ** 1.6,
-    ),
+    createTerrace(color, reach + side * 0.011 * (look.terraces.length - step) ** 1.6),
   );
   const route = {
     color: look.route,
     stroke: Math.min(
-      9,
+      7,
       walks > 3 ? Math.max(1.4, 8 * unitsPerM) : Math.max(side / 200, 11 * unitsPerM),
     ),
     alpha: walks > 60 ? 0.65 : walks > 12 ? 0.85 : 1,
@@ -89,10 +87,11 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
 
   function drawFog(alpha = 1) {
     pen.box(box, { color: look.fog, alpha }, CORNER);
+    if (alpha < 1) return;
     const first = (length: number) => ((length % SPECK_PITCH) + SPECK_PITCH) / 2;
     for (let y = first(box.height); y < box.height; y += SPECK_PITCH)
       for (let x = first(box.width); x < box.width; x += SPECK_PITCH)
-        pen.dot({ x: box.x + x, y: box.y + y }, 1.4, { color: look.speck, alpha });
+        pen.dot({ x: box.x + x, y: box.y + y }, 1.4, { color: look.speck });
   }
 
   function drawGround(onto: Pen, trace: Trace, blend?: Ink['blend']) {
@@ -121,6 +120,8 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
   return {
     box,
     unitsPerM,
+    /** How far cleared ground extends from a route. */
+    reach,
     terraces,
     pointOf,
     linesOf,

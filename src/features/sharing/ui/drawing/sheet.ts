@@ -30,7 +30,11 @@ export function drawHeading(
   heading: { kicker: string; title: string; y: number; size: number; maxWidth: number },
 ) {
   const { kicker, title, y, size, maxWidth } = heading;
-  pen.text(kicker.toUpperCase(), { x: MARGIN, y }, capitals(look.highlight, 20));
+  pen.text(
+    kicker.toUpperCase(),
+    { x: MARGIN, y },
+    capitals(look.highlight, Math.max(20, size * 0.18)),
+  );
   pen.text(
     title,
     { x: MARGIN - size * 0.03, y: y + 18 + size * 0.52 },
@@ -98,13 +102,19 @@ export function drawCaption(
   );
 }
 
-export function drawFooter(pen: Pen, look: Look, words: string, y: number) {
-  pen.box({ x: MARGIN, y: y - 34, width: COLUMN, height: 1.5 }, { color: look.rule });
-  const brand = { font: 'Rounded', size: 20, color: look.text, align: 'right' } as const;
+export function drawFooter(pen: Pen, look: Look, words: string, y: number, size = 20) {
+  pen.box({ x: MARGIN, y: y - size * 1.7, width: COLUMN, height: 1.5 }, { color: look.rule });
+  const brand = { font: 'Rounded', size, color: look.text, align: 'right' } as const;
   const used = pen.text('Walk Tracking Map', { x: RIGHT, y }, brand);
   pen.text(
     words,
     { x: MARGIN, y },
-    { font: 'Text', size: 18, minSize: 15, color: look.secondary, maxWidth: COLUMN - used - 40 },
+    {
+      font: 'Text',
+      size: size * 0.9,
+      minSize: 15,
+      color: look.secondary,
+      maxWidth: COLUMN - used - 40,
+    },
   );
 }
