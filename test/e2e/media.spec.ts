@@ -101,6 +101,7 @@ test('a walk’s clip plays, and the copies of its own files carry no position',
   expect([clip.bytes.includes('avc1'), clip.bytes.includes(CLIP_POSITION)]).toEqual([true, false]);
 
   await test.step('files can keep their own time and place', async () => {
+    await sim.section('Photo library');
     await library.getByRole('switch').check();
     await library.getByLabel('Add your own files').setInputFiles(OWN_FILES);
     await expect(library.getByText('6 items')).toBeVisible();

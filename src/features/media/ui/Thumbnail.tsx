@@ -23,7 +23,7 @@ export function Thumbnail({ item, size, corner = radius.m, onLoad }: Props) {
       {uris && (
         <Image
           source={uris.still}
-          alt=""
+          accessibilityLabel=""
           // Copies on disk would outlive the photo's deletion, and Delete all data.
           cachePolicy="none"
           recyclingKey={item.id}

@@ -34,7 +34,8 @@ export function ViewerPage({ item, inView }: { item: MediaItem; inView: boolean 
           <ScrollView maximumZoomScale={4} bounces={false} contentContainerStyle={styles.fill}>
             <Image
               source={uris.still}
-              alt={kindNames[item.kind]}
+              accessible
+              accessibilityLabel={kindNames[item.kind]}
               contentFit="contain"
               cachePolicy="none"
               style={styles.fill}

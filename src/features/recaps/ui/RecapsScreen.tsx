@@ -33,13 +33,13 @@ const formats = [
   { value: 'video', label: 'Video' },
 ] as const;
 
-const previews = { poster: { size: PORTRAIT, scale: 1 }, video: { size: VIDEO, scale: 0.5 } };
+const previews = { poster: { size: PORTRAIT }, video: { size: VIDEO, maxScale: 0.5 } };
 
 /** Shows each frame, and waits out what is left of its time. */
 function inRealTime(show: () => void, pause: () => Promise<void>) {
   let due = performance.now();
-  return async () => {
-    show();
+  return async (moved: boolean) => {
+    if (moved) show();
     due = Math.max(due + 1000 / VIDEO.fps, performance.now());
     await new Promise((resolve) => setTimeout(resolve, due - performance.now()));
     await pause();
@@ -80,10 +80,12 @@ function Recaps() {
   const draw = useMemo(
     (): PreviewDrawing | null =>
       subject &&
-      ((pen, { show, pause }) =>
-        playing
-          ? drawFilm(pen, { ...subject, pause }, inRealTime(show, pause))
-          : drawRecap(pen, layouts[format], { ...subject, pause })),
+      ((pen, { show, pause }) => {
+        const drawing = { ...subject, marked: subject.recap.circles, pause };
+        return playing
+          ? drawFilm(pen, drawing, inRealTime(show, pause))
+          : drawRecap(pen, layouts[format], drawing);
+      }),
     [subject, format, playing],
   );
 

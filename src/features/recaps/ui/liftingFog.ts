@@ -1,3 +1,4 @@
+import type { LatLon } from '../../../geo/coordinates';
 import type { Trace } from '../../sharing/trace';
 import { along, discs, type MapPicture } from '../../sharing/ui/drawing/mapPicture';
 import { createPen, type Outline, type Pen, type Point } from '../../sharing/ui/drawing/pen';
@@ -41,9 +42,10 @@ function createPatchwork({ box }: MapPicture) {
  * terraces only ever lighten, so they fit around old ones. They do wash over cleared ground, which
  * is therefore kept on a layer of its own and copied back. It must be disposed of.
  */
-export function createLiftingFog(pen: Pen, map: MapPicture) {
+export function createLiftingFog(pen: Pen, map: MapPicture, marked: readonly LatLon[]) {
   const walked = createPen(pen.kit, map.box, pen.scale);
   walked.clear('transparent');
+  for (const layer of [pen, walked]) map.markHidden(layer, marked);
 
   return {
     dispose: walked.dispose,

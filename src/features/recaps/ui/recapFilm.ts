@@ -44,7 +44,7 @@ export async function drawFilm(
     map.drawFog();
     drawCaption(pen, drawing, map, place.name, layout.captionSize);
 
-    return disposing(createLiftingFog(pen, map), async (fog) => {
+    return disposing(createLiftingFog(pen, map, drawing.marked ?? []), async (fog) => {
       for (const { walked, date, tally, framesLeft } of moments) {
         fog.clear(walked);
         sheet.drawTally(tally);

@@ -1,3 +1,4 @@
+import { boundsOf, type LatLon } from '../../../geo/coordinates';
 import { counted, formatCount, formatDate, formatDistance } from '../../../text/format';
 import { addDays, type LocalDate } from '../../../time/localDate';
 import type { MediaItem } from '../../media/mediaItem';
@@ -45,6 +46,8 @@ export type Layout = typeof layouts.poster;
 
 export interface RecapDrawing extends Style {
   recap: Recap;
+  /** The privacy circles that a preview outlines. */
+  marked?: readonly LatLon[];
   loadPhoto: (item: MediaItem) => Promise<Uint8Array | null>;
   /** Awaited between steps, so that the screen can draw and the user can cancel. */
   pause: () => Promise<void>;
@@ -102,10 +105,11 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
     const traces = place?.walks.map(({ trace }) => trace) ?? [];
     const map = createMapPicture(pen, look, {
       box,
-      bounds: place?.bounds ?? null,
+      bounds: place?.bounds ?? boundsOf(recap.circles.slice(0, 1)),
       walks: traces.length,
     });
     await map.draw(traces, pause);
+    map.markHidden(pen, drawing.marked ?? []);
     return map;
   }
 

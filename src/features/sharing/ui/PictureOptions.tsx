@@ -43,9 +43,7 @@ export function PictureOptions({ options, disabled }: { options: Options; disabl
         tone={showEverything ? 'earned' : 'accent'}
         title="Show everything"
         detail={
-          showEverything
-            ? 'Anyone can see where you start and end.'
-            : 'Where you start and end stays under fog.'
+          showEverything ? 'Anyone can see where you start.' : 'Starts and ends stay under fog.'
         }
         on={showEverything}
         onChange={setShowEverything}

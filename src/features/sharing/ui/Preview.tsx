@@ -1,6 +1,6 @@
-import { Canvas, FilterMode, Image, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, Image, type SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Failure, Loading } from '../../../design/States';
 import { radius, useColors } from '../../../design/theme';
 import { createJob } from '../../../live/job';
@@ -9,7 +9,6 @@ import { loadKit } from './loadKit';
 
 /** The canvas draws a moment after React renders, so a replaced frame must outlive its state. */
 const LINGER_MS = 500;
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 /** A drawing calls `show` for each frame but its last, and `pause` to let the screen respond. */
 export type PreviewDrawing = (
@@ -20,20 +19,23 @@ export type PreviewDrawing = (
 interface Props {
   label: string;
   size: { width: number; height: number };
-  scale: number;
+  /** Lower for a moving picture, which must keep up. */
+  maxScale?: number;
   /** Null while what it draws is loading. It runs again whenever it changes. */
   draw: PreviewDrawing | null;
 }
 
-export function Preview({ label, size, scale, draw }: Props) {
+export function Preview({ label, size, maxScale = 1, draw }: Props) {
   const colors = useColors();
   const [image, setImage] = useState<SkImage | null>(null);
   const [shownBy, setShownBy] = useState<{ draw: PreviewDrawing } | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const [width, setWidth] = useState(0);
+  // In quarters, which keeps the layout's boxes on whole pixels.
+  const scale = Math.min(maxScale, Math.ceil((4 * width * PixelRatio.get()) / size.width) / 4);
 
   useEffect(() => {
-    if (!draw || failure) return;
+    if (!draw || failure || scale === 0) return;
     const job = createJob<void>();
     const source = { draw };
     void job
@@ -63,16 +65,16 @@ export function Preview({ label, size, scale, draw }: Props) {
       role="img"
       aria-label={label}
       aria-busy={busy}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       // Posters and videos are equally tall, so the controls below stay where they are.
       style={[
         styles.frame,
         { aspectRatio, width: `${aspectRatio * 110}%`, backgroundColor: colors.fill },
       ]}
     >
-      {image && width > 0 && (
+      {image && (
         <Canvas style={{ width, height: width / aspectRatio, opacity: busy ? 0.4 : 1 }}>
-          <Image image={image} width={width} height={width / aspectRatio} sampling={SMOOTH} />
+          <Image image={image} width={width} height={width / aspectRatio} />
         </Canvas>
       )}
       <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.separator }]}>

@@ -77,12 +77,7 @@ export function ShareScreen() {
         {(loaded) =>
           loaded ? (
             <>
-              <Preview
-                label="Preview of the route image"
-                size={PORTRAIT}
-                scale={1}
-                draw={drawPreview}
-              />
+              <Preview label="Preview of the route image" size={PORTRAIT} draw={drawPreview} />
               {items.length > 0 && (
                 <MediaChooser
                   walk={loaded.walk}

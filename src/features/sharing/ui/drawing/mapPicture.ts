@@ -1,10 +1,11 @@
 import { boundsOf, type Bounds, type LatLon } from '../../../../geo/coordinates';
 import { createCoverage } from '../../../../geo/coverage';
 import { CLEAR_RADIUS_M, uncover } from '../../../../geo/uncover';
-import type { Trace } from '../../trace';
+import { PRIVACY_RADIUS_M, type Trace } from '../../trace';
 import type { Look } from './looks';
-import type { Box, Ink, Outline, Pen, Point } from './pen';
+import { grown, type Box, type Ink, type Outline, type Pen, type Point } from './pen';
 import { project } from './projection';
+import { capitals } from './sheet';
 
 const CORNER = 20;
 const SPECK_PITCH = 28;
@@ -129,6 +130,23 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
     drawFog,
     drawGround,
     drawRoute,
+
+    /** For previews only: the marks would tell a stranger where to look. */
+    markHidden(onto: Pen, circles: readonly LatLon[]) {
+      const radius = PRIVACY_RADIUS_M * unitsPerM;
+      const dashDeg = 180 / Math.ceil(radius / 4);
+      for (const centre of circles.map(pointOf)) {
+        const around = grown({ ...centre, width: 0, height: 0 }, radius);
+        const dashes: Outline = (path) => {
+          for (let deg = 0; deg < 359; deg += 2 * dashDeg) path.addArc(around, deg, dashDeg);
+        };
+        onto.within(box, CORNER, () => {
+          onto.shape(dashes, { color: look.secondary, stroke: Math.min(3.5, radius / 4) });
+          if (radius > 80)
+            onto.text('HIDDEN', centre, { ...capitals(look.text, 28), align: 'centre' });
+        });
+      }
+    },
 
     /** The finished map, in steps short enough to let the screen respond between them. */
     async draw(traces: readonly Trace[], pause?: () => Promise<void>) {

@@ -72,7 +72,8 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
   ) {
     typesetter.reset();
     typesetter.pushStyle({
-      fontFamilies: [font],
+      // The rounded face has no Greek.
+      fontFamilies: [font, 'TextStrong'],
       fontSize,
       color: Skia.Color(color),
       letterSpacing: tracking * fontSize,

@@ -10,12 +10,11 @@ import type { MediaItem } from '../../../media/mediaItem';
 import type { Walk } from '../../../walks/walk';
 import { walkTitle } from '../../../walks/walkTitle';
 import type { SharedWalk } from '../../sharing';
-import { endsOf, isHidden, PRIVACY_RADIUS_M } from '../../trace';
+import { endsOf, isHidden } from '../../trace';
 import type { Look } from './looks';
 import { createMapPicture } from './mapPicture';
 import { grown, type Pen, type Point } from './pen';
 import {
-  capitals,
   COLUMN,
   drawCaption,
   drawFigures,
@@ -33,7 +32,6 @@ const MOST_PINS = 6;
 interface Extras {
   items: readonly MediaItem[];
   loadPhoto: (item: MediaItem) => Promise<Uint8Array | null>;
-  /** Only the preview may: the marks would tell a stranger where to look. */
   markHidden: boolean;
 }
 
@@ -45,18 +43,6 @@ function figuresOf(walk: Walk, { units }: Style): Figure[] {
       ? { label: 'New ground', value: formatDistance(walk.newGroundM, units), highlighted: true }
       : { label: 'Pace', value: `${formatPace(walk.distanceM, walk.durationS, units)} /${units}` },
   ];
-}
-
-function drawHiddenMark(pen: Pen, look: Look, centre: Point, radius: number) {
-  const around = grown({ ...centre, width: 0, height: 0 }, radius);
-  pen.dot(centre, radius, { color: look.text, alpha: 0.07 });
-  pen.shape(
-    (path) => {
-      for (let degrees = 0; degrees < 360; degrees += 10) path.addArc(around, degrees, 5);
-    },
-    { color: look.secondary, stroke: 3 },
-  );
-  if (radius > 70) pen.text('HIDDEN', centre, { ...capitals(look.text, 26), align: 'centre' });
 }
 
 function drawPin(pen: Pen, look: Look, tip: Point, photo: Uint8Array) {
@@ -90,10 +76,7 @@ export async function drawWalkPicture(pen: Pen, shared: SharedWalk, style: Style
   const map = createMapPicture(pen, look, { box: MAP, bounds, walks: 1 });
   await map.draw([trace]);
   drawCaption(pen, style, map, town);
-  for (const centre of extras.markHidden ? circles : [])
-    map.overlay(() =>
-      drawHiddenMark(pen, look, map.pointOf(centre), PRIVACY_RADIUS_M * map.unitsPerM),
-    );
+  if (extras.markHidden) map.markHidden(pen, circles);
   for (const end of circles.length === 0 ? endsOf(trace) : []) {
     pen.dot(map.pointOf(end), 14, { color: look.print });
     pen.dot(map.pointOf(end), 9, { color: look.highlight });
