@@ -52,7 +52,10 @@ export const wristSubject: Subject = {
       id: 'watch',
       title: 'Wearing a watch',
       next: 'In the Wrist tab, tap Start walk on the watch, go round the old town, then tap End.',
-      after: ({ services }) => services.watchLink.worn.set(true),
+      after({ services, features }) {
+        services.watchLink.worn.set(true);
+        return features.steps.requestAccess();
+      },
     },
   ],
 };

@@ -117,11 +117,8 @@ function Walking({ walk }: { walk: WatchWalk }) {
 }
 
 function Today() {
-  const { services, features } = useSimulator();
-  const { app, worn, queued } = services.watchLink;
-  // A real watch reads these from its own Health store.
-  const steps = useValue(features.steps.today)?.steps ?? 0;
-  const { stepGoal } = useValue(features.settings);
+  const { app, worn, queued } = useSimulator().services.watchLink;
+  const { todaySteps: steps = null, stepGoal = 1 } = useValue(app.phone) ?? {};
   const isHolding = useValue(queued).length > 0;
   const circle = { cx: 60, cy: 60, r: 54, pathLength: stepGoal };
 
@@ -144,11 +141,11 @@ function Today() {
           <circle {...circle} opacity={0.2} />
           <circle
             {...circle}
-            strokeDasharray={`${steps} ${stepGoal}`}
+            strokeDasharray={`${steps ?? 0} ${stepGoal}`}
             transform="rotate(-90 60 60)"
           />
         </svg>
-        <span style={figure(24)}>{formatCount(steps)}</span>{' '}
+        <span style={figure(24)}>{steps === null ? '–' : formatCount(steps)}</span>{' '}
         <span style={figure(11, colors.secondary)}>steps today</span>
       </div>
       <div style={styles.buttons}>

@@ -111,16 +111,18 @@ export function createHandover({ db, recorder, walks, heartRate, steps, shared }
 
   return {
     shortWalk,
-    async settleAll(answer?: { walkId: string; verdict: Verdict }) {
+    /** One that fails, as on a full disk, stays for the next time and holds up no other. */
+    async settleAll() {
       let question: ShortWalk | null = null;
       for (const recording of await shared.recordings()) {
-        const asked = await settle(
-          recording,
-          answer?.walkId === recording.walkId ? answer.verdict : undefined,
-        );
-        question ??= asked;
+        const asked = await settle(recording).catch(console.warn);
+        question ??= asked ?? null;
       }
       if (question?.walkId !== shortWalk.get()?.walkId) shortWalk.set(question);
+    },
+    async decide(walkId: string, verdict: Verdict) {
+      const recording = (await shared.recordings()).find((kept) => kept.walkId === walkId);
+      if (recording) await settle(recording, verdict);
     },
   };
 }

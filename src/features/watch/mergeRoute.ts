@@ -23,6 +23,9 @@ function without(route: Route, { startedAt, endedAt }: TimeRange): Route {
   ];
 }
 
+const replacing = (route: Route, stretch: Segment) =>
+  [...without(route, stretch), stretch].sort((a, b) => a.startedAt - b.startedAt);
+
 /** The watch may hear of a Finish on the phone late, and have recorded past it. */
 export function watchRoute(recording: Recording): Route {
   const whole: Segment = {
@@ -31,7 +34,8 @@ export function watchRoute(recording: Recording): Route {
     endedAt: recording.t,
     fixes: storedFixes(recording.fixes),
   };
-  return recording.stretches.flatMap((stretch) => within([whole], stretch));
+  // Stretches overlap if the watch's clock was set back.
+  return recording.stretches.flatMap((stretch) => within([whole], stretch)).reduce(replacing, []);
 }
 
 /** A pause ends with the next Resume, on whichever device. */
@@ -58,7 +62,7 @@ export function mergeRoute(phone: Route, recording: Recording, lead: 'phone' | '
     const watchM = trackOf([stretch], {}).distanceM;
     const phoneM = trackOf(within(route, stretch), {}).distanceM;
     if (lead === 'watch' ? !beats(phoneM, watchM) : beats(watchM, phoneM))
-      route = [...without(route, stretch), stretch].sort((a, b) => a.startedAt - b.startedAt);
+      route = replacing(route, stretch);
   }
   return route.length > 0 ? route : phone;
 }

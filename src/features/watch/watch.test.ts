@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createTestWalker, straightRoute } from '../../../test/support/createTestWalker';
 import { MINUTE_MS } from '../../time/localDate';
 
@@ -204,6 +204,38 @@ test.each(['Delete', 'Delete all data'])(
     expect(await walker.features.walks.list()).toEqual([]);
   },
 );
+
+test('a recording that a full disk refuses is saved once there is room', async () => {
+  const walker = await wearingWatch();
+  await walker.inRange(false);
+  await walker.watch('start');
+  await walker.go(140);
+  await walker.watch('stop');
+  const warn = vi.spyOn(console, 'warn').mockReturnValue();
+  walker.faults.beforeWrite = ({ to }) => {
+    if (to === 'database') throw new Error('database or disk is full');
+  };
+  await walker.inRange(true);
+  expect(await walker.features.walks.list()).toEqual([]);
+
+  walker.faults.beforeWrite = undefined;
+  warn.mockRestore();
+  await walker.reopen();
+  expect(await walker.onlyWalk()).toMatchObject({ distanceM: metres(140) });
+});
+
+test('the watch hears of today’s steps, the goal and the units', async () => {
+  const walker = await wearingWatch();
+  await walker.features.steps.requestAccess();
+  await walker.go(300);
+  await walker.features.settings.prefer('units', 'mi');
+  await walker.reopen();
+  expect(walker.link().app.phone.get()).toMatchObject({
+    todaySteps: 400,
+    stepGoal: 8000,
+    units: 'mi',
+  });
+});
 
 test('malformed messages are dropped and harm nothing', async () => {
   const walker = await wearingWatch();

@@ -127,7 +127,11 @@ function connect(deps: Deps & { watchLink: WatchLink }, readings: Readings) {
   steps.today.subscribe(tellWatch);
   watchLink.changed.subscribe(receive);
   // Tries again what a full disk refused.
-  lifecycle.foreground.subscribe((onScreen) => onScreen && receive());
+  lifecycle.foreground.subscribe((onScreen) => {
+    if (!onScreen || !watchLink.isInstalled()) return;
+    settledFor = '';
+    receive();
+  });
   eraser.register({
     stop: () => watchLink.isInstalled() && inTurn(),
     forget: () => handover.shortWalk.set(null),
@@ -138,7 +142,7 @@ function connect(deps: Deps & { watchLink: WatchLink }, readings: Readings) {
     hasEndedWalk,
     shortWalk: handover.shortWalk,
     decide: (walkId: string, verdict: Verdict) =>
-      inTurn(() => handover.settleAll({ walkId, verdict })),
+      inTurn(() => handover.decide(walkId, verdict).then(reconcile)),
   };
 }
 
