@@ -3,21 +3,16 @@ import type { DatabaseFile } from '../../services/sql';
 
 export const DATABASE_NAME = 'walks.db';
 
-interface Options {
-  /** WAL makes a fix one short append, but needs shared memory, which a browser's files lack. */
-  journalMode: 'WAL' | 'TRUNCATE';
-  rawFiles: DatabaseFile['rawFiles'];
-}
-
 export function sqliteFile(
   sqlite: Pick<typeof ExpoSqlite, 'openDatabaseAsync'>,
-  { journalMode, rawFiles }: Options,
+  rawFiles: DatabaseFile['rawFiles'],
 ): DatabaseFile {
   return {
     rawFiles,
     async open() {
       const db = await sqlite.openDatabaseAsync(DATABASE_NAME);
-      await db.execAsync(`PRAGMA journal_mode = ${journalMode}`);
+      // Makes saving a fix one short append.
+      await db.execAsync('PRAGMA journal_mode = WAL');
       return {
         exec: (script) => db.execAsync(script),
         run: (statement, params = []) => db.runAsync(statement, [...params]),

@@ -27,7 +27,7 @@ export function systemServices() {
   const platform = Platform.OS === 'ios' ? 'iOS' : 'Android API';
 
   return {
-    databaseFile: sqliteFile(Sqlite, { journalMode: 'WAL', rawFiles: rawDatabaseFiles }),
+    databaseFile: sqliteFile(Sqlite, rawDatabaseFiles),
     settingsStore: createMMKV({ id: 'settings' }),
     cellStore: createMMKV({ id: 'cells' }),
     files: appFiles(FileSystem),
