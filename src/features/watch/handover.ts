@@ -36,7 +36,7 @@ interface Deps {
   shared: SharedWalks;
 }
 
-const leadOf = ({ source }: Pick<Walk, 'source'>) => (source === 'watch' ? 'watch' : 'phone');
+const starterOf = ({ source }: Pick<Walk, 'source'>) => (source === 'watch' ? 'watch' : 'phone');
 
 function overlaps(walk: ActiveWalk, route: Route): boolean {
   const { startedAt, endedAt } = spanOf(route);
@@ -62,7 +62,7 @@ export function createHandover({ db, recorder, walks, heartRate, steps, shared }
     // Started on both devices while they were apart, one outing has two ids.
     const known = (await walks.get(id)) ?? (await duplicatesOf(db, id, route))[0];
     if (known) {
-      const merged = mergeRoute(await walks.route(known.id), recording, leadOf(known));
+      const merged = mergeRoute(await walks.route(known.id), recording, starterOf(known));
       await walks.replaceRoute(known.id, merged);
     } else if (mayAdd && route.length > 0) {
       const alongside = (tx: Transaction, walk: Walk) => saveMeasures(tx, walk, recording);
@@ -102,7 +102,7 @@ export function createHandover({ db, recorder, walks, heartRate, steps, shared }
     if (own && (verdict === 'discard' || (await isSavedAlready(own, route)))) {
       await recorder.discard();
     } else if (own) {
-      const complete = (phone: Route) => mergeRoute(phone, recording, leadOf(own));
+      const complete = (phone: Route) => mergeRoute(phone, recording, starterOf(own));
       await recorder.finish({ at: t, complete });
     }
     await store(recording, route, !short && verdict !== 'discard');

@@ -13,11 +13,14 @@ const onPhone = (from: number, to: number) => ({
 });
 
 /** The watch recorded the first and last 300 of 900 seconds. */
-function merged(phone, { isInterrupted = false, watchFixes = fixes } = {}) {
+function merged(
+  phone,
+  { isInterrupted = false, watchFixes = fixes, starter = 'watch' as any } = {},
+) {
   const stretches = [range(0, 300), range(600, 900)].map((times) => ({ ...times, isInterrupted }));
   const recording: any = { t: at(900), stretches, fixes: watchFixes };
-  const route = mergeRoute(phone, recording, 'watch');
-  expect(mergeRoute(route, recording, 'watch')).toEqual(route);
+  const route = mergeRoute(phone, recording, starter);
+  expect(mergeRoute(route, recording, starter)).toEqual(route);
   return route.map(
     (s) => `${s.source} ${(s.startedAt - START_AT) / 1000}-${(s.endedAt - START_AT) / 1000}`,
   );
@@ -45,4 +48,13 @@ test('a Resume on the phone that the watch missed still counts', () => {
 
 test('the phone gives the route where the watch had no GPS', () => {
   expect(merged([onPhone(0, 900)], { watchFixes: [] })).toEqual(['phone 0-300', 'phone 600-900']);
+});
+
+test('a phone that started the walk gives its route only until its first break', () => {
+  const starter = 'phone';
+  expect(merged([onPhone(0, 300), onPhone(600, 900)], { starter })).toEqual([
+    'phone 0-300',
+    'watch 600-900',
+  ]);
+  expect(merged([onPhone(0, 290)], { starter })).toEqual(['watch 0-300', 'watch 600-900']);
 });

@@ -23,6 +23,9 @@ function without(route: Route, { startedAt, endedAt }: TimeRange): Route {
   ];
 }
 
+const covers = (outer: TimeRange | undefined, inner: TimeRange) =>
+  outer !== undefined && outer.startedAt <= inner.startedAt && outer.endedAt >= inner.endedAt;
+
 const replacing = (route: Route, stretch: Segment) =>
   [...without(route, stretch), stretch].sort((a, b) => a.startedAt - b.startedAt);
 
@@ -50,10 +53,11 @@ function pausesOf({ stretches, t }: Recording, phone: Route): TimeRange[] {
 }
 
 /**
- * One route with one source for each stretch that the watch recorded. `lead` is the device that
- * started the walk. Merging the same recording again changes nothing.
+ * One route with one source for each stretch that the watch recorded. The watch is preferred,
+ * except for a phone that started the walk and has recorded without a break since.
+ * Merging the same recording again changes nothing.
  */
-export function mergeRoute(phone: Route, recording: Recording, lead: 'phone' | 'watch'): Route {
+export function mergeRoute(phone: Route, recording: Recording, starter: 'phone' | 'watch'): Route {
   // The phone goes on recording through a pause that it hears of too late.
   let route = pausesOf(recording, phone).reduce(without, phone);
   const beats = (a: number, b: number) => a > b * CLEARLY_MORE.ratio + CLEARLY_MORE.metres;
@@ -61,7 +65,9 @@ export function mergeRoute(phone: Route, recording: Recording, lead: 'phone' | '
   for (const stretch of watchRoute(recording)) {
     const watchM = trackOf([stretch], {}).distanceM;
     const phoneM = trackOf(within(route, stretch), {}).distanceM;
-    if (lead === 'watch' ? !beats(phoneM, watchM) : beats(watchM, phoneM))
+    // After a pause or a kill, what the phone has depends on when messages happened to arrive.
+    const phoneLeads = starter === 'phone' && covers(route[0], stretch);
+    if (phoneLeads ? beats(watchM, phoneM) : !beats(phoneM, watchM))
       route = replacing(route, stretch);
   }
   return route.length > 0 ? route : phone;

@@ -80,7 +80,7 @@ test.each(['phone', 'watch'])(
     expect(walker.onWrist()).toBeNull();
     expect(await walker.onlyWalk()).toMatchObject({
       source: 'app',
-      sources: ['phone', 'phone'],
+      sources: ['phone', 'watch'],
       distanceM: metres(280),
       durationS: 200,
       avgHr: expect.any(Number),
