@@ -82,10 +82,13 @@ export function devicePhotoLibrary(
     save: (uri) => Asset.create(uri).then(() => discard(uri)),
 
     // Image views and players load an asset's id as it is. Its file's URI would start a download.
-    urisOf: (ref) =>
-      new Asset(ref).getMediaType().then(
-        (mediaType) => ({ still: ref, video: mediaType === MediaType.VIDEO ? ref : null }),
+    urisOf(ref) {
+      const asset = new Asset(ref);
+      // Android reads the type off the id, so only the name shows that the asset is still there.
+      return Promise.all([asset.getMediaType(), asset.getFilename()]).then(
+        ([mediaType]) => ({ still: ref, video: mediaType === MediaType.VIDEO ? ref : null }),
         () => null,
-      ),
+      );
+    },
   };
 }

@@ -46,7 +46,11 @@ function libraryOf(assets, { platform = 'ios', permission = {} } = {}) {
     }
     getLocation = () => this.read('location', null);
     getCreationTime = () => this.read('creationTime', null);
-    getMediaType = () => this.read('mediaType', 'image');
+    getFilename = () => this.read('filename', 'IMG_0001.HEIC');
+    getMediaType = () =>
+      this.read('mediaType', 'image').catch((gone) =>
+        platform === 'ios' ? Promise.reject(gone) : 'image',
+      );
     getMediaSubtypes() {
       if (platform !== 'ios') throw new Error('getMediaSubtypes is only available on iOS');
       return this.read('subtypes', []);

@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import { pointSchema } from '../../geo/pointSchema';
 import type { Fix, TimeRange } from '../../geo/route';
 import type { LibraryAsset } from '../../services/photoLibrary';
 import { stableWalkId } from '../walks/stableWalkId';
 
 /** What syncs. The library's own id stays behind, because it differs between devices. */
-export const mediaRecordSchema = z.object({
+export const mediaRecordSchema = pointSchema.extend({
   walkId: z.string(),
   kind: z.enum(['photo', 'video']),
   takenAt: z.int(),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
 });
 
 type MediaRecord = z.infer<typeof mediaRecordSchema>;

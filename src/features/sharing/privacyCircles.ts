@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import type { LatLon } from '../../geo/coordinates';
+import { pointSchema } from '../../geo/pointSchema';
 import { boxAround, greatCircleM } from '../../geo/sphere';
 import type { Clock, System } from '../../services/system';
 
@@ -11,11 +12,7 @@ const MAX_SHIFT_M = 100;
 /** The shift, and room for GPS to put the same doorstep somewhere else on another day. */
 const SAME_PLACE_M = MAX_SHIFT_M + 50;
 
-const circleSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  createdAt: z.int(),
-});
+const circleSchema = pointSchema.extend({ createdAt: z.int() });
 
 type Circle = z.infer<typeof circleSchema>;
 
