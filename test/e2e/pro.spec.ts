@@ -32,6 +32,7 @@ test(
     await expect(heading(app, 'Unlock Badges with Pro')).toBeVisible();
     await expect(shown(app, /^\d\d places within 2 km of you$/)).toBeVisible();
     await expect(shown(app, /Helsinki, Liechtenstein, Neubrandenburg and Oswego/)).toBeVisible();
+    await expect(button(app, 'Get this area')).toBeVisible();
     await expectAccessible(page);
 
     const refusing = (await sim.section('Pro')).getByRole('switch', { name: 'Refuse purchases' });
@@ -156,6 +157,9 @@ test(
     await expect(places.first()).toContainText(/Konzertkirche.*Landmark1\d\d m/);
     await expect(places.filter({ hasText: 'Collected' })).toHaveCount(0);
     await expectAccessible(page);
+    await sim.run(({ walker }) => walker.placeAt({ lat: 52.52, lon: 13.4 }));
+    await expect(shown(app, 'No places within 2 km')).toBeVisible();
+    await expect(button(app, 'Get this area')).toBeVisible();
     await back();
 
     await button(app, /^Spots/).click();

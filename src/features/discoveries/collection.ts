@@ -3,16 +3,15 @@ import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { withinBounds } from '../../db/withinBounds';
 import type { Bounds } from '../../geo/coordinates';
+import { pointSchema } from '../../geo/pointSchema';
 import type { Changes } from '../../live/changes';
 import { CATEGORIES, type Discovery } from './place';
 
 const KIND = 'discovery';
 
-const recordSchema = z.object({
+const recordSchema = pointSchema.extend({
   name: z.string(),
   category: z.enum(CATEGORIES),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
   fetchedAt: z.number(),
   collectedAt: z.number(),
   collectedWalkId: z.string(),

@@ -115,7 +115,7 @@ export function createDiscoveries(deps: Deps) {
 
   changes.subscribe((topic) => {
     if (topic === 'discoveries') marked = createMemo(1);
-    if (topic === EVERY_TOPIC) void inTurn(async () => cache.release());
+    if (topic === 'areas' || topic === EVERY_TOPIC) void inTurn(async () => cache.release());
   });
   eraser.register({ stop: () => inTurn(async () => undefined) });
 
@@ -133,6 +133,9 @@ export function createDiscoveries(deps: Deps) {
       return places.filter((place) => place.distanceM <= NEARBY_M);
     },
     /** Free to all, so that nobody pays for an empty list. */
-    countNear: async (point: LatLon) => (await cache.find(point, NEARBY_M)).length,
+    async countNear(point: LatLon) {
+      const { places } = await inTurn(() => cache.around(point));
+      return places.filter((place) => distanceM(point, place) <= NEARBY_M).length;
+    },
   };
 }

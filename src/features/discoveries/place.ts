@@ -22,11 +22,12 @@ export interface Discovery extends Place {
 /** How far apart two sources may put the one point that stands for the same place. */
 export const SAME_PLACE_M: Record<Category, number> = { landmark: 200, park: 1000, trail: 5000 };
 
-/** The same for spellings that differ only in case, accents, spaces or punctuation. */
+/** The same for spellings that differ only in case, accents, punctuation or a bracketed ending. */
 export function nameKey(name: string): string {
   return name
     .normalize('NFD')
     .toLowerCase()
+    .replace(/ \([^(]*\)$/, '')
     .replace(/[\u0300-\u036f]|[\s.,'’"„“”()–-]/g, '');
 }
 

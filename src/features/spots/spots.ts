@@ -3,6 +3,7 @@ import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { withinBounds } from '../../db/withinBounds';
 import type { Bounds } from '../../geo/coordinates';
+import { pointSchema } from '../../geo/pointSchema';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
 import { readWhole, writeWhole, type Files } from '../../services/files';
@@ -14,12 +15,10 @@ import { problemsWith, type Spot, type SpotDraft } from './spot';
 const KIND = 'spot';
 
 // No limits on length here: another device may count the newest emoji differently.
-const recordSchema = z.object({
+const recordSchema = pointSchema.extend({
   walkId: z.string().nullable(),
   title: z.string().min(1),
   note: z.string().nullable(),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
   createdAt: z.number(),
 });
 type SpotRecord = z.infer<typeof recordSchema>;

@@ -6,8 +6,18 @@ import { Touchable } from '../../../design/Touchable';
 import { useAction } from '../../../design/useAction';
 import { counted } from '../../../text/format';
 import { useFeatures, useStored } from '../../../useFeatures';
+import { GetAreaButton } from '../../areas/ui/GetAreaButton';
+import { useCountNear, useVicinity } from './queries';
 
 const COPYRIGHT = 'https://www.openstreetmap.org/copyright';
+
+/** Offers the walker's area. Screens put it up front where no place is near, and at the end otherwise. */
+export function AreaOffer({ when }: { when: 'none near' | 'some near' }) {
+  const point = useVicinity();
+  const count = useCountNear().data;
+  if (!point || count == null || (count === 0) !== (when === 'none near')) return null;
+  return <GetAreaButton point={point} />;
+}
 
 /** Says where the app has places, since that is far from everywhere. */
 export function Coverage() {
@@ -23,8 +33,9 @@ export function Coverage() {
   return (
     <Section title="Where there are discoveries" padded>
       <Text variant="footnote">
-        {`The app comes with ${counted(total, 'place')}, in parts of ${names} only.`}
+        {`The app comes with ${counted(total, 'place')}, in parts of ${names}. For anywhere else, download the area once, free of charge.`}
       </Text>
+      <AreaOffer when="some near" />
       <View style={styles.credit}>
         <Touchable role="link" onPress={() => credit.run()} style={styles.link}>
           <Text variant="footnote" color="accent">

@@ -20,7 +20,7 @@ import { useDayOf } from '../../pro/ui/useDayOf';
 import { useIsPro } from '../../pro/ui/useIsPro';
 import { byNearness, distanceM } from '../discoveries';
 import type { Discovery } from '../place';
-import { Coverage } from './Coverage';
+import { AreaOffer, Coverage } from './Coverage';
 import { showDiscovery } from './DiscoveryDetails';
 import { directionOf, lookOf } from './discoveryWords';
 import { topics, useCollectedCount, useNearby, useNearbyRadius } from './queries';
@@ -102,8 +102,10 @@ function Nothing({
     <Empty
       icon="compass"
       title={`No places ${within}`}
-      message="The app looks again on your next walk."
-    />
+      message="The app knows of none here yet. It looks again on your next walk."
+    >
+      <AreaOffer when="none near" />
+    </Empty>
   );
 }
 

@@ -26,20 +26,24 @@ export function useCollectedCount() {
   return useStored({ key: ['discoveries', 'count'], topics, read });
 }
 
-/** Such as "39 places within 2 km of you". Empty while they are counted. */
-export function usePlacesNearYou(): string {
-  const { discoveries, whereabouts } = useFeatures();
+export function useCountNear() {
+  const { discoveries } = useFeatures();
   const point = useVicinity();
-  const radius = useNearbyRadius();
-  const locating = useLive(whereabouts.access) === 'granted';
-  const { data: count } = useStored({
+  return useStored({
     key: ['discoveries', 'count near', point],
     topics,
     keepPrevious: true,
     read: async () => point && discoveries.countNear(point),
   });
-  if (!point)
-    return locating ? 'Finding places near you…' : 'Turn on location to count places near you';
-  if (count == null) return '';
-  return `${count > 0 ? counted(count, 'place') : 'No places yet'} within ${radius} of you`;
+}
+
+/** Such as "39 places within 2 km of you". */
+export function usePlacesNearYou(): string {
+  const { data: count, isError } = useCountNear();
+  const radius = useNearbyRadius();
+  const locating = useLive(useFeatures().whereabouts.access) === 'granted';
+  if (count != null)
+    return `${count > 0 ? counted(count, 'place') : 'No places yet'} within ${radius} of you`;
+  if (isError) return 'The places near you couldn’t be counted';
+  return locating ? 'Finding places near you…' : 'Turn on location to count places near you';
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
 import { Button } from '../../../design/Button';
@@ -13,7 +13,7 @@ import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { messageOf } from '../../../text/messageOf';
 import { useFeatures, useLive } from '../../../useFeatures';
-import { Coverage } from '../../discoveries/ui/Coverage';
+import { AreaOffer, Coverage } from '../../discoveries/ui/Coverage';
 import { usePlacesNearYou } from '../../discoveries/ui/queries';
 import { Panorama } from './Panorama';
 import { PlanPicker } from './PlanPicker';
@@ -34,16 +34,19 @@ function Pitch({ feature }: { feature?: ProFeature }) {
             : 'More to find on every walk'}
         </Text>
         {Object.entries(PRO_FEATURES).map(([name, { title, icon, tone, pitch }]) => (
-          <View key={name} style={styles.feature}>
-            <IconTile name={icon} tone={tone} size={36} />
-            <View style={styles.words}>
-              <Text variant="headline">{title}</Text>
-              <Text variant="footnote" color="secondary">
-                {pitch}
-              </Text>
-              {name === 'discoveries' && <Text variant="label">{nearYou}</Text>}
+          <Fragment key={name}>
+            <View style={styles.feature}>
+              <IconTile name={icon} tone={tone} size={36} />
+              <View style={styles.words}>
+                <Text variant="headline">{title}</Text>
+                <Text variant="footnote" color="secondary">
+                  {pitch}
+                </Text>
+                {name === 'discoveries' && <Text variant="label">{nearYou}</Text>}
+              </View>
             </View>
-          </View>
+            {name === 'discoveries' && <AreaOffer when="none near" />}
+          </Fragment>
         ))}
       </View>
     </Section>
