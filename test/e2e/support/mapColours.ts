@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /**
  * Percentages of the middle of the map, as it shows in light mode: cleared ground is warm, the
- * route is orange, and fog is neither. The app's controls lie above and below that part.
+ * route orange and a missed street violet. The app's controls lie above and below that part.
  */
 export async function mapColours(page: Page) {
   const map = page.locator('.map-canvas[aria-busy="false"]');
@@ -18,10 +18,11 @@ export async function mapColours(page: Page) {
     const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
     canvas.drawImage(image, 0, 0);
     const { data } = canvas.getImageData(0, 0, image.width, image.height);
-    const shares = { cleared: 0, route: 0 };
+    const shares = { cleared: 0, route: 0, missedStreet: 0 };
     for (let i = 0; i < data.length; i += 4) {
       const [red, green, blue] = data.subarray(i, i + 3);
       if (red - green > 100) shares.route += 400 / data.length;
+      else if (blue - green > 110 && red > green) shares.missedStreet += 400 / data.length;
       else if (red - blue > 40) shares.cleared += 400 / data.length;
     }
     return shares;
