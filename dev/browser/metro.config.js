@@ -3,6 +3,5 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [resolve(__dirname, '../..')];
-config.resolver.assetExts.push('wasm');
 
 module.exports = config;

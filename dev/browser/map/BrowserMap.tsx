@@ -12,7 +12,7 @@ import { useIsFocused } from 'expo-router';
 import { wrapLon, type LatLon } from '../../../src/geo/coordinates';
 import type { MapMarker, MapViewProps } from '../../../src/services/mapView';
 import { isInTown, TOWN_MIN_ZOOM, TOWN_NAME } from '../../stand-ins/town/extent';
-import { Button } from '../panel/controls';
+import { Button, Close } from '../panel/controls';
 import { sendWalker } from '../simulator/outings';
 import { useSimulator, useValue } from '../simulator/simulator';
 import { borrowCanvas, returnCanvas, type Canvas } from './canvas';
@@ -63,16 +63,17 @@ function Credit({ online, bottom }: { online: boolean; bottom: number }) {
   );
 }
 
-function WhyBlank() {
+function WhyBlank({ bottom }: { bottom: number }) {
   const { onlineMap } = useSimulator();
   const wanted = useValue(onlineMap);
+  const [read, setRead] = useState(false);
+  if (read) return null;
   return (
-    <div className="map-blank" role="note">
+    <div className="map-blank" role="note" style={{ bottom }}>
+      <Close label="Hide this note" onPress={() => setRead(true)} />
       The map is blank here: the simulator holds only {TOWN_NAME}
       {wanted ? ', and airplane mode is on.' : '.'}
-      {!wanted && (
-        <Button label="Use the online map" icon="map" onPress={() => onlineMap.set(true)} />
-      )}
+      {!wanted && <Button label="Use the online map" onPress={() => onlineMap.set(true)} />}
     </div>
   );
 }
@@ -139,7 +140,7 @@ export function BrowserMap({ ref, ...props }: MapViewProps) {
   return (
     <div ref={host} className="map">
       {mine && markers.map((marker) => <Pin key={marker.id} canvas={mine} marker={marker} />)}
-      {interactive && !online && !inTown && <WhyBlank />}
+      {interactive && !online && !inTown && <WhyBlank bottom={props.bottomInset} />}
       <Credit online={online} bottom={props.bottomInset} />
     </div>
   );

@@ -3,7 +3,7 @@ import { formatDate } from '../../../src/text/format';
 import { useSimulator, useValue, useWallClock } from '../simulator/simulator';
 import type { TabName } from '../simulator/subject';
 import { scenarios, sections } from '../subjects/subjects';
-import { Icon } from './controls';
+import { Close, Icon } from './controls';
 import { drawer, hintedScenario, openTab } from './panelState';
 import { Stroll } from './Stroll';
 
@@ -15,14 +15,6 @@ const TABS: [TabName, IconName][] = [
   ['Outbox', 'share'],
   ['Checks', 'check'],
 ];
-
-function Close({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <button className="close" aria-label={label} onClick={onPress}>
-      <Icon name="close" />
-    </button>
-  );
-}
 
 function SimulatedTime() {
   const { t, date, time } = useWallClock();

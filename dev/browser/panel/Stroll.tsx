@@ -9,6 +9,7 @@ export function Stroll({ onStart }: { onStart: () => void }) {
   const { walker, features } = simulator;
   const journey = useValue(walker.journey);
   const { units } = useValue(features.settings);
+  const underWay = useValue(features.recorder.active) !== null;
   const { problem, run } = useTask();
 
   if (journey)
@@ -33,7 +34,10 @@ export function Stroll({ onStart }: { onStart: () => void }) {
       <button className="hero" onClick={start}>
         <Icon name="walker" size={28} />
         <span>
-          <strong>Take a stroll</strong> 2 km round the old town. Watch the fog clear.
+          <strong>Take a stroll</strong>{' '}
+          {underWay
+            ? 'Or click the map, or tap Finish in the app.'
+            : '2 km round the old town. Watch the fog clear.'}
         </span>
       </button>
       <Problem>{problem}</Problem>

@@ -75,6 +75,14 @@ export function Button({ label, icon, danger, disabled, onPress }: ButtonProps) 
   );
 }
 
+export function Close({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <button className="close" aria-label={label} onClick={onPress}>
+      <Icon name="close" />
+    </button>
+  );
+}
+
 interface FileButtonProps {
   label: string;
   icon?: IconName;

@@ -69,9 +69,8 @@ export function createWalker(clock: SimulatedClock, memory: KeyValueStore) {
   }
 
   /** Takes timed steps at their own pace, starting now. */
-  async function play(steps: readonly Step[]) {
+  async function play(steps: readonly Step[], totalM = lengthOf(steps)) {
     const mine = (current = {});
-    const totalM = lengthOf(steps);
     const pace = createPacer();
     let [t, dueAt, doneM] = [clock.now(), performance.now(), 0];
     journey.set({ doneM, totalM });
@@ -97,7 +96,7 @@ export function createWalker(clock: SimulatedClock, memory: KeyValueStore) {
   function follow(path: Path, { speedMps = WALKING_MPS } = {}) {
     if (path[0] && gapM(body.get(), path[0]) > 1) placeAt(path[0]);
     const spacingM = (speedMps * STEP_MS) / 1000;
-    return play(fixesAlong(path, { startedAt: 0, speedMps, spacingM }));
+    return play(fixesAlong(path, { startedAt: 0, speedMps, spacingM }), lengthOf(path));
   }
 
   /** Along streets in the demo town, and straight elsewhere. Too far to walk, it is a jump. */

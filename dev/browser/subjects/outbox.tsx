@@ -3,8 +3,20 @@ import { counted } from '../../../src/text/format';
 import type { OutboxItem } from '../../stand-ins/outbox';
 import { Note } from '../panel/controls';
 import { openTab } from '../panel/panelState';
+import type { Phone } from '../simulator/phone';
 import { useSimulator, useValue } from '../simulator/simulator';
 import type { Subject } from '../simulator/subject';
+
+/** Like an app that receives a file, the outbox keeps a copy: the original may be replaced. */
+export function outboxServices({ standIns }: Phone) {
+  async function copyOf(file: SharedFile): Promise<SharedFile> {
+    const bytes = await (await fetch(file.uri)).arrayBuffer();
+    return { ...file, uri: URL.createObjectURL(new Blob([bytes], { type: file.mimeType })) };
+  }
+  const share = async (files: readonly SharedFile[]) =>
+    standIns.shareSheet.share(await Promise.all(files.map(copyOf)));
+  return { shareSheet: { share } };
+}
 
 function Attachment({ uri, name, mimeType }: SharedFile) {
   const [kind] = mimeType.split('/');

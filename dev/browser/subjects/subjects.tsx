@@ -5,7 +5,7 @@ import { dailySubject } from './daily';
 import { deviceSubject } from './device';
 import { filesServices, filesSubject } from './files';
 import { mediaServices, mediaSubject } from './media';
-import { outboxSubject } from './outbox';
+import { outboxServices, outboxSubject } from './outbox';
 import { proServices, proSubject } from './pro';
 import { streetsServices, streetsSubject } from './streets';
 import { syncServices, syncSubject } from './sync';
@@ -19,6 +19,7 @@ export function browserServices(phone: Phone) {
   return {
     ...phone.storage,
     ...phone.standIns,
+    ...outboxServices(phone),
     ...mediaServices(phone),
     ...proServices(phone),
     ...filesServices(phone),

@@ -117,9 +117,13 @@ function Position() {
   const places = Object.entries(PLACES).map(([name, point]) => [point, name] as const);
   const nearPlace = () =>
     places.find(([point]) => gapM(point, walker.body.get()) < 10_000)?.[0] ?? null;
+  function jumpTo(point: LatLon) {
+    ownPosition.on.set(false);
+    walker.placeAt(point);
+  }
   const place = {
     get: nearPlace,
-    set: (point: LatLon | null) => point && walker.placeAt(point),
+    set: (point: LatLon | null) => point && jumpTo(point),
     subscribe: (listener: (point: LatLon | null) => void) =>
       walker.body.subscribe(() => listener(nearPlace())),
   };
@@ -130,7 +134,7 @@ function Position() {
       <Field
         label="Coordinates"
         placeholder="48.858, 2.294"
-        onSubmit={(text) => walker.placeAt(readPoint(text))}
+        onSubmit={(text) => jumpTo(readPoint(text))}
       />
       <Toggle label="Use this browser’s position" live={ownPosition.on} />
       <Problem>{useValue(ownPosition.problem)}</Problem>

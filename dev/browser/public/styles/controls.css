@@ -59,7 +59,7 @@
     overflow-wrap: anywhere;
   }
   :is(select, input[type='text']) {
-    max-width: 190px;
+    width: 164px;
     height: 30px;
     padding: 0 8px;
     border: 0;

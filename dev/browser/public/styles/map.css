@@ -43,20 +43,27 @@
 
 .map-blank {
   position: absolute;
-  inset: 22% 0 auto;
+  inset: auto 0 0;
   display: grid;
   justify-items: center;
   gap: 8px;
-  width: 216px;
-  margin: auto;
-  padding: 12px;
+  width: min(196px, 100% - 182px);
+  margin: 0 auto 36px;
+  padding: 10px 26px;
   border: 1px dashed var(--secondary);
   border-radius: 18px;
   background: var(--card);
   font-size: 12.5px;
   text-align: center;
 
-  .button {
+  button {
     cursor: pointer;
+  }
+  .button {
+    margin-inline: -16px;
+  }
+  .close {
+    position: absolute;
+    inset: 2px 2px auto auto;
   }
 }

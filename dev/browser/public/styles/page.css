@@ -8,7 +8,7 @@ body {
   height: 100dvh;
   margin: 0;
   overflow: hidden;
-  background: var(--fog);
+  background: color-mix(in srgb, var(--fog) 65%, var(--background));
   color: var(--text);
   font:
     14px/1.4 Text,
