@@ -36,6 +36,12 @@ test(
     await switchTo(sim, 'A');
     await openTab(app, 'Walks');
     await expect(walks).toHaveText([/Renamed on B/]);
+
+    await sim.run(({ features }) => features.sync.eraseEverywhere());
+    await switchTo(sim, 'B');
+    await button(app, 'Delete here too').click();
+    await openTab(app, 'Walks');
+    await expect(app.getByText(/No walks yet/)).toBeVisible();
   },
 );
 
