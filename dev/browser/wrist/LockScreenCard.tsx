@@ -10,6 +10,7 @@ const frame: CSSProperties = {
   display: 'grid',
   gap: 8,
   width: '100%',
+  containerType: 'inline-size',
   padding: 16,
   border: `1px solid ${colors.glassEdge}`,
   borderRadius: 24,
@@ -30,7 +31,7 @@ function Stat({
 }) {
   return (
     <span style={{ display: 'grid', textAlign: align }}>
-      <span style={figure(26)}>{value}</span>{' '}
+      <span style={{ ...figure(26), fontSize: 'min(26px, 8cqw)' }}>{value}</span>{' '}
       <span style={{ font: '13px Text, sans-serif', color: colors.secondary }}>{label}</span>{' '}
     </span>
   );

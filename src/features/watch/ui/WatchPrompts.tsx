@@ -14,7 +14,7 @@ export function WatchPrompts() {
     const distance = formatDistance(distanceM, settings.get().units);
     const answer = await ask({
       title: 'Discard this short walk?',
-      message: `You ended it on your watch after ${distance} and ${formatDuration(durationS)}.`,
+      message: `You ended it on your watch. It covered ${distance} in ${formatDuration(durationS)}.`,
       choices: [
         canGoOn
           ? { value: 'go-on', label: 'Keep walking' }
