@@ -158,8 +158,13 @@ export async function scan<Kept>(
   }
 
   async function keepRecordings(file: string, recordings: Recording[], { strava }: Bundle) {
-    for (const recording of recordings.flatMap(outingsOf))
-      kept.push(await keep({ file, recording: { ...recording, ...strava.get(fileKey(file)) } }));
+    const listed = strava.get(fileKey(file));
+    for (const recording of recordings.flatMap(outingsOf)) {
+      recording.title = listed?.title ?? recording.title;
+      recording.activity = listed?.activity ?? recording.activity;
+      kept.push(await keep({ file, recording }));
+      await work.checkpoint();
+    }
   }
 
   async function readArchive({ path, share, spent }: Entry, zip: FileSource, depth: number) {

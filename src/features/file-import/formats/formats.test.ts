@@ -244,6 +244,14 @@ describe('a zip', () => {
     ]);
   });
 
+  test('from Strava falls back on the activity’s own file for a column that its list lacks', async () => {
+    const list = 'Activity ID,Activity Date,Activity Type,Filename\n7,,Hike,activities/7.gpx';
+    const zip = zipBytes({ 'activities/7.gpx': gpx, 'activities.csv': list });
+    expect((await read([file('strava.zip', zip)])).recordings).toMatchObject([
+      { title: track.name, activity: 'Hike' },
+    ]);
+  });
+
   test('from Apple Health joins each workout to its routes, pauses, pulse and weather', async () => {
     const [before, after] = track.segments;
     const span = { startedAt: before[0].t, endedAt: after.at(-1).t };

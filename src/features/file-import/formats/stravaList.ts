@@ -4,6 +4,8 @@ import { notUtf8 } from './unreadable';
 
 export type StravaList = Map<string, Pick<Recording, 'title' | 'activity'>>;
 
+const ENGLISH_HEADING = /^activity.(id|name|type)$/i;
+
 /** How one file names another, whatever folder, letter case or packing it has since been given. */
 export const fileKey = (path: string) =>
   path.trim().toLowerCase().split(/[/\\]/).at(-1)!.replace(/\.gz$/, '');
@@ -27,11 +29,9 @@ export function readStravaList(bytes: Uint8Array): StravaList {
         title: cells[titleColumn] || null,
         activity: cells[typeColumn] || null,
       });
-    } else if (list.size === 0) {
-      for (const [column, heading] of cells.entries()) {
-        if (/^activity.name$/i.test(heading)) titleColumn = column;
-        if (/^activity.type$/i.test(heading)) typeColumn = column;
-      }
+    } else if (list.size === 0 && cells.some((cell) => ENGLISH_HEADING.test(cell))) {
+      titleColumn = cells.findIndex((cell) => /^activity.name$/i.test(cell));
+      typeColumn = cells.findIndex((cell) => /^activity.type$/i.test(cell));
     }
   }
   return list;
