@@ -4,9 +4,18 @@ import { Text } from './Text';
 import { space } from './theme';
 
 export function Stat({ label, value }: { label: string; value: string }) {
+  // A trailing unit is set smaller, so that three figures fit across a small phone.
+  const [figure, unit] = value.split(/( \D+)$/);
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
-      <Text variant="figure">{value}</Text>
+      <Text variant="figure">
+        {figure}
+        {!!unit && (
+          <Text variant="figure" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+      </Text>
       <Text variant="footnote" color="secondary">
         {label}
       </Text>
@@ -21,5 +30,6 @@ export function Stats({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m },
-  stat: { minWidth: '33.3%', paddingRight: space.xs },
+  stat: { minWidth: '33.3%', paddingRight: space.s },
+  unit: { fontSize: 14 },
 });

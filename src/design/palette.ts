@@ -54,7 +54,7 @@ const dark: Palette = {
   route: '#FF8A50',
   routeCasing: '#20130A',
   missedStreet: '#B9A0FF',
-  fog: '#131B25',
+  fog: '#101B2D',
   ground: '#5A4F38',
   park: '#3F7345',
   water: '#266A99',

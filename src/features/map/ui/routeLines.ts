@@ -6,7 +6,7 @@ export function routeLines(paths: MapLine['paths'], colors: Palette): MapLine[] 
   const drawn = paths.filter((path) => path.length > 1);
   if (drawn.length === 0) return [];
   return [
-    { id: 'route-casing', paths: drawn, color: colors.routeCasing, width: 6 },
-    { id: 'route', paths: drawn, color: colors.route, width: 3.5 },
+    { id: 'route-casing', paths: drawn, color: colors.routeCasing, width: 5 },
+    { id: 'route', paths: drawn, color: colors.route, width: 3 },
   ];
 }
