@@ -3,8 +3,8 @@ import { squareAt, tilesIn } from '../../../src/features/areas/tileGrid';
 import { createLive } from '../../../src/live/live';
 import type { TileSource } from '../../../src/services/tileSource';
 import { STAND_IN_ORIGIN, tileSourceStandIn, type TileFault } from '../../stand-ins/tileSource';
-import { nearbyPaths } from '../../stand-ins/town/demoTown';
 import { TOWN_BOUNDS, TOWN_NAME, TOWN_TILES } from '../../stand-ins/town/extent';
+import { randomStreetPath } from '../../stand-ins/town/streetWalks';
 import { Note, Readout, Select, Toggle } from '../panel/controls';
 import { addPastWalk } from '../simulator/outings';
 import type { Phone } from '../simulator/phone';
@@ -65,10 +65,12 @@ export const streetsSubject: Subject = {
     {
       id: 'streets',
       title: 'Missed streets',
-      next: 'Two walks are stored. Tap Get this area on the Map, then Download. Take the stroll and tap Finish: the summary names the streets that it finished.',
+      next: 'Three walks from home are stored. Tap Get this area on the Map, then Download. Take the stroll and tap Finish: the summary names the streets that it finished.',
       async after(simulator) {
-        for (const [index, path] of nearbyPaths().entries())
-          await addPastWalk(simulator, path, { daysAgo: index + 1 });
+        for (const daysAgo of [1, 2, 3])
+          await addPastWalk(simulator, randomStreetPath({ seed: daysAgo, lengthM: 2000 }), {
+            daysAgo,
+          });
       },
     },
   ],

@@ -107,6 +107,7 @@ test('an area gives each reachable park, trail and landmark once, also where two
   expect(await names()).toEqual(['Elm Park', 'Heron Walk', 'Old Mill']);
 
   const [one, other] = await areas.list();
+  expect([one.name, other.name]).toEqual(['Neubrandenburg', 'Neubrandenburg, centre']);
   await areas.remove(one.square);
   expect(await names()).toHaveLength(3);
   await areas.remove(other.square);

@@ -28,8 +28,9 @@ export type Areas = ReturnType<typeof createAreas>;
 
 const middleOf = (square: Square) => centreOf(areaBounds(square));
 
-function nameOf(square: Square, { name, centerLat: lat, centerLon: lon }: Region): string {
-  if (squareAt({ lat, lon }) === square) return name;
+/** For each area of a town after its first. */
+function nameWithPart(square: Square, { name, centerLat: lat, centerLon: lon }: Region): string {
+  if (squareAt({ lat, lon }) === square) return `${name}, centre`;
   const bearing = getGreatCircleBearing({ lat, lon }, middleOf(square));
   return `${name}, ${compassWord(bearing)}`;
 }
@@ -82,7 +83,9 @@ export function createAreas(deps: Deps) {
     const stored = await store.find(square);
     if (stored) return { area: stored, stored: true, offer: false };
     const { region, inside } = await towns.at(point);
-    const area: AreaRef = { square, name: nameOf(square, region), regionKey: region.key };
+    const taken = (await store.list()).some((other) => other.name === region.name);
+    const name = taken ? nameWithPart(square, region) : region.name;
+    const area: AreaRef = { square, name, regionKey: region.key };
     return { area, stored: false, offer: inside && !(await store.isSettled(region.key)) };
   }
 

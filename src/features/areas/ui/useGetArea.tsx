@@ -16,8 +16,8 @@ export function useGetArea() {
   const { areas, settings } = useFeatures();
   const roughly = (metres: number) =>
     settings.get().units === 'mi'
-      ? `${Math.round(metres / MILE_M)} mi`
-      : `${Math.round(metres / 1000)} km`;
+      ? `${Math.round(metres / MILE_M)}\u00a0mi`
+      : `${Math.round(metres / 1000)}\u00a0km`;
 
   return useAction(async ({ area, refresh }: { area: AreaRef; refresh?: boolean }) => {
     const { host, areaM, squareM } = areas.disclosure(area);

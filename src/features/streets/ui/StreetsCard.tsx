@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glass } from '../../../design/Glass';
 import { Icon } from '../../../design/Icon';
@@ -91,7 +92,13 @@ export function StreetsCard({ viewport }: { viewport: Viewport }) {
   const unfinished = useUnfinishedArea();
   const shown = useStreetsShown();
   const getArea = useGetArea();
-  const decline = useAction(areas.settleOffer);
+  // A hint must not take the place of an offer that was just declined, until the switch asks anew.
+  const [declined, setDeclined] = useState<string | null>(null);
+  if (declined && !shown) setDeclined(null);
+  const decline = useAction((regionKey: string) => {
+    setDeclined(regionKey);
+    return areas.settleOffer(regionKey);
+  });
 
   if (unfinished)
     return (
@@ -112,12 +119,12 @@ export function StreetsCard({ viewport }: { viewport: Viewport }) {
         onDismiss={() => decline.run(here.area.regionKey)}
       />
     );
-  if (!shown) return null;
+  if (!shown || declined === here.area.regionKey) return null;
   return (
     <Chip
       icon="street"
       title="Streets"
-      detail="No area for this place yet"
+      detail="This area isn’t downloaded"
       onPress={() => openStreets(centre)}
     />
   );

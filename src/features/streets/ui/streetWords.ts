@@ -4,7 +4,9 @@ import type { Street } from '../street';
 import { HOME_RADIUS_M, type HomeGoal } from '../streets';
 
 export const homeRadius = (units: Units) =>
-  units === 'mi' ? `${(HOME_RADIUS_M / MILE_M).toFixed(1)} mi` : `${HOME_RADIUS_M / 1000} km`;
+  units === 'mi'
+    ? `${(HOME_RADIUS_M / MILE_M).toFixed(1)}\u00a0mi`
+    : `${HOME_RADIUS_M / 1000}\u00a0km`;
 
 export const goalWords = ({ finished, total }: HomeGoal, units: Units) =>
   `${formatCount(finished)} of ${counted(total, 'street')} within ${homeRadius(units)}`;
