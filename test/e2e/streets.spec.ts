@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
+import { mapColours } from './support/mapColours';
 
 test('get an area, finish streets around home, leave one out, and remove the area @streets', async ({
   page,
@@ -36,10 +37,11 @@ test('get an area, finish streets around home, leave one out, and remove the are
 
   await test.step('the switch draws the missed streets', async () => {
     const toggle = app.getByRole('switch', { name: 'Missed streets' });
+    const drawnPercent = async () => (await mapColours(page)).missedStreet;
     await expect(toggle).toBeChecked();
-    await expect.poll(() => violetPixels(page)).toBeGreaterThan(500);
+    await expect.poll(drawnPercent).toBeGreaterThan(0.5);
     await toggle.click();
-    await expect.poll(() => violetPixels(page)).toBe(0);
+    await expect.poll(drawnPercent).toBe(0);
   });
 
   const [finished, total] = await goal();
@@ -86,22 +88,3 @@ test('get an area, finish streets around home, leave one out, and remove the are
     await expect(app.getByText('No areas yet.')).toBeVisible();
   });
 });
-
-/** Counts the pixels in the colour of missed streets, in the middle of the phone's screen. */
-async function violetPixels(page) {
-  const { x, y, width, height } = await page.locator('#root').boundingBox();
-  const png = await page.screenshot({
-    clip: { x, y: y + height * 0.4, width, height: height * 0.2 },
-  });
-  return page.evaluate(async (base64) => {
-    const picture = await createImageBitmap(
-      await (await fetch(`data:image/png;base64,${base64}`)).blob(),
-    );
-    const canvas = new OffscreenCanvas(picture.width, picture.height).getContext('2d')!;
-    canvas.drawImage(picture, 0, 0);
-    const { data } = canvas.getImageData(0, 0, picture.width, picture.height);
-    const isViolet = (red: number, i: number) =>
-      red > 90 && red < 150 && data[i + 1] < 100 && data[i + 2] > 200;
-    return data.filter((red, i) => i % 4 === 0 && isViolet(red, i)).length;
-  }, png.toString('base64'));
-}

@@ -1,12 +1,11 @@
-import { VectorTile } from '@mapbox/vector-tile';
 import { clipPolyline } from 'lineclip';
-import { PbfReader } from 'pbf';
 import { createPacer } from '../../live/job';
 import type { Category, Place } from '../discoveries/place';
 import { reachablePlaces, type Candidate } from '../discoveries/placeRules';
 import { indexWays } from '../discoveries/wayIndex';
 import { metresPerUnit, TILE_UNITS, toLatLon, type TileId, type TilePoint } from './tileGrid';
 import { lengthOf, stepEnds, stretchesOf, type TileLine } from './tileLines';
+import { openTile, type FeaturesOf, type Tags } from './vectorTile';
 
 export interface NamedWay {
   name: string;
@@ -20,8 +19,6 @@ export interface TileContent {
   ways: NamedWay[];
   places: Place[];
 }
-
-type Tags = Record<string, string | number | boolean | undefined>;
 
 const oneOf = (words: string) => new Set<unknown>(words.split(' '));
 
@@ -56,24 +53,10 @@ function categoryOf(tags: Tags): Category | null {
 
 const nameOf = (tags: Tags) => String(tags.name ?? tags['name:latin'] ?? '').trim();
 
-function featuresOf(tile: VectorTile, layerName: string, kind: 'point' | 'line') {
-  const layer = tile.layers[layerName];
-  return Array.from({ length: layer?.length ?? 0 }, (_, i) => layer!.feature(i))
-    .filter(({ type }) => type === (kind === 'point' ? 1 : 2))
-    .map((feature) => {
-      const scale = TILE_UNITS / feature.extent;
-      const lines = () =>
-        feature
-          .loadGeometry()
-          .map((line) => line.map(({ x, y }): [number, number] => [x * scale, y * scale]));
-      return { tags: feature.properties as Tags, lines };
-    });
-}
-
-function candidatesIn(vectorTile: VectorTile, tile: TileId): Candidate[] {
+function candidatesIn(featuresOf: FeaturesOf, tile: TileId): Candidate[] {
   const candidates: Candidate[] = [];
   for (const layer of ['poi', 'mountain_peak', 'park']) {
-    for (const { tags, lines } of featuresOf(vectorTile, layer, 'point')) {
+    for (const { tags, lines } of featuresOf(layer, 'point')) {
       const category = layer === 'park' ? 'park' : categoryOf(tags);
       if (!category) continue;
       for (const point of lines().flat()) {
@@ -94,19 +77,14 @@ function candidatesIn(vectorTile: VectorTile, tile: TileId): Candidate[] {
 /** What the app keeps of a tile, without what its buffer repeats. Throws if it is no vector tile. */
 export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileContent> {
   const pace = createPacer();
-  const reader = new PbfReader(bytes);
-  // The decoder trusts the lengths that it reads, and would run on past the end of a cut file.
-  reader.readFields(() => undefined, null);
-  if (reader.pos !== bytes.length) throw new Error('The tile is cut short.');
-  const vectorTile = new VectorTile(new PbfReader(bytes));
+  const featuresOf = openTile(bytes);
   const onEarth = (line: TileLine) => line.map((point) => toLatLon(tile, point));
 
-  const walkways = featuresOf(vectorTile, 'transportation', 'line').filter(({ tags }) =>
-    isWalkway(tags),
-  );
+  const walkways = featuresOf('transportation', 'line').filter(({ tags }) => isWalkway(tags));
   const linesWhere = (barred: boolean) =>
     walkways.flatMap(({ tags, lines }) => (isBarred(tags) === barred ? lines().map(onEarth) : []));
   const open = linesWhere(false);
+  await pace();
   const [nearOpen, nearBarred] = [indexWays(open), indexWays(linesWhere(true))];
 
   // Names and access are in different layers, which only their geometry connects.
@@ -125,7 +103,7 @@ export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileCon
   }
 
   const ways: NamedWay[] = [];
-  for (const { tags, lines } of featuresOf(vectorTile, 'transportation_name', 'line')) {
+  for (const { tags, lines } of featuresOf('transportation_name', 'line')) {
     const name = nameOf(tags);
     if (!name || !isWalkway(tags)) continue;
     const offRoad =
@@ -137,5 +115,5 @@ export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileCon
     }
     await pace();
   }
-  return { ways, places: await reachablePlaces(candidatesIn(vectorTile, tile), open) };
+  return { ways, places: await reachablePlaces(candidatesIn(featuresOf, tile), open) };
 }

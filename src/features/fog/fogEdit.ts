@@ -6,7 +6,6 @@ import {
   isEmpty,
   overlap,
   surroundings,
-  union,
   without,
   type WritableMasks,
 } from '../../geo/masks';
