@@ -2,6 +2,7 @@ import { chunksOf } from '../../../src/features/file-import/formats/chunks';
 import { readGpx } from '../../../src/features/file-import/formats/gpx';
 import type { LatLon } from '../../../src/geo/coordinates';
 import { shifted } from '../../stand-ins/gpsNoise';
+import { HOME, strollPath } from '../../stand-ins/town/demoTown';
 import { isInTown, TOWN_NAME } from '../../stand-ins/town/extent';
 import { cutAt, gapM } from '../../stand-ins/town/paths';
 import { randomStreetPath } from '../../stand-ins/town/streetWalks';
@@ -57,6 +58,7 @@ const ANSWERS = [
 /** The same way each time from the same spot: along streets in the demo town, and east elsewhere. */
 function wander(from: LatLon, lengthM: number) {
   if (!isInTown(from)) return [from, shifted(from, lengthM, 0)];
+  if (gapM(from, HOME) < 20) return cutAt([from, ...strollPath()], lengthM);
   const seed = Math.round((from.lat + from.lon) * 1e5);
   return cutAt([from, ...randomStreetPath({ seed, lengthM: 4 * lengthM, from })], lengthM);
 }
