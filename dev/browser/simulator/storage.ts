@@ -13,10 +13,10 @@ export async function folderAt(...names: string[]): Promise<FileSystemDirectoryH
 }
 
 /** After a reload, the last page's SQLite worker holds its files for a moment longer. */
-async function onceReleased(use: () => Promise<unknown>) {
+async function onceReleased(attempt: () => Promise<unknown>) {
   for (let poll = 1; ; poll++) {
     try {
-      return await use();
+      return await attempt();
     } catch (error) {
       const held = error instanceof DOMException && error.name === 'NoModificationAllowedError';
       if (!held || poll === RELEASE_POLLS) throw error;
