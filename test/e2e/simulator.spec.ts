@@ -10,7 +10,7 @@ test('a newcomer on a phone-sized window sees fog clear in two clicks, and a sec
 }) => {
   await page.setViewportSize({ width: 375, height: 667 });
   await sim.relaunch();
-  expect(await app.boundingBox()).toEqual({ x: 0, y: 0, width: 375, height: 667 });
+  expect(await app.boundingBox()).toEqual({ x: 0, y: 28, width: 375, height: 639 });
   await page.getByRole('button', { name: 'Simulator' }).click();
   await page.getByRole('button', { name: 'Take a stroll' }).click();
   await expect(app.getByText(/^\d{3} m of new ground$/)).toBeVisible();

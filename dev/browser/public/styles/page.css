@@ -1,6 +1,8 @@
 /* The colour variables and fonts are the app's own. They arrive with the bundle. */
 
 body {
+  --handle-bar: 28px;
+
   display: flex;
   align-items: center;
   justify-content: center;

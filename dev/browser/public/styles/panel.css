@@ -243,3 +243,17 @@
     writing-mode: vertical-rl;
   }
 }
+
+/* The app fills the window here, so the handle is a bar above it and covers nothing. */
+.bare + #panel .drawer-handle {
+  top: 0;
+  width: 100vw;
+  height: var(--handle-bar);
+  padding: 0;
+  border-radius: 0;
+  writing-mode: initial;
+
+  &::after {
+    content: ' ▾' / '';
+  }
+}

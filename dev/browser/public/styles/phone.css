@@ -146,7 +146,8 @@
 }
 
 #phone.bare {
+  align-self: end;
   width: 100vw;
-  height: 100dvh;
+  height: calc(100dvh - var(--handle-bar));
   box-shadow: none;
 }
