@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { start } from '../../../src/start';
 import { paintPage } from '../frame/paintPage';
 import { SafeArea } from '../frame/SafeArea';
@@ -32,8 +31,6 @@ export async function launch() {
     hintedScenario.set(scenario.id);
   }
 
-  // The default on a phone. Without it, the Tab key reaches the buttons of hidden tabs.
-  enableScreens();
   paintPage();
   const phone = createPhone();
   if (settled) phone.standIns.location.permission.set('granted');

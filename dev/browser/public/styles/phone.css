@@ -151,3 +151,9 @@
   height: calc(100dvh - var(--handle-bar));
   box-shadow: none;
 }
+
+/* In a browser the router only puts other tabs behind, where the Tab key still reaches them.
+   They keep their size, because Skia can't make a surface without one. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
