@@ -3,8 +3,8 @@ import type { Viewport } from '../../geo/coordinates';
 import { latToY, lonToX, TILE_POINTS } from '../../geo/mercator';
 import type { MediaItem } from './mediaItem';
 
-/** Pins any closer would cover each other. */
-const PIN_SPACING = 60;
+/** In points. Pins any closer would hide the map that they are on. */
+const PIN_SPACING = 88;
 /** Squares are a quarter of a tile wide, which is 64 to 128 points. */
 const levelAt = (zoom: number) => Math.max(0, Math.floor(zoom)) + 2;
 
@@ -44,7 +44,7 @@ export function squaresIn({ bounds, zoom }: Viewport): Squares[] {
   ];
 }
 
-/** Takes each square's newest item and count, and joins those whose pins would overlap. */
+/** Takes each square's newest item and count, and joins those whose pins would crowd each other. */
 export function gatherPins(heaps: readonly { cover: MediaItem; count: number }[], zoom: number) {
   const level = levelAt(zoom);
   const reach = PIN_SPACING / (TILE_POINTS * 2 ** zoom);

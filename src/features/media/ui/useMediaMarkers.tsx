@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../design/Text';
 import { radius, useColors } from '../../../design/theme';
@@ -11,7 +11,18 @@ import { viewItem, viewPin } from './openViewer';
 import { useCanSeePhotos } from './queries';
 import { kindNames, Thumbnail } from './Thumbnail';
 
-function PhotoPin({ pin: { cover, count }, onLoad }: { pin: Pin; onLoad: () => void }) {
+const PINS_AT_ONCE = 3;
+const BATCH_GAP_MS = 30;
+
+interface PinProps {
+  pin: Pin;
+  onLoad: () => void;
+}
+
+const looksTheSame = ({ pin: a }: PinProps, { pin: b }: PinProps) =>
+  a.cover.assetRef === b.cover.assetRef && a.count === b.count;
+
+const PhotoPin = memo(function PhotoPin({ pin: { cover, count }, onLoad }: PinProps) {
   const colors = useColors();
   const paper = { backgroundColor: colors.street };
   return (
@@ -29,7 +40,7 @@ function PhotoPin({ pin: { cover, count }, onLoad }: { pin: Pin; onLoad: () => v
       )}
     </View>
   );
-}
+}, looksTheSame);
 
 function markerOf(pin: Pin, onPress: () => void): MapMarker {
   const { id, kind, lat, lon } = pin.cover;
@@ -42,6 +53,23 @@ function markerOf(pin: Pin, onPress: () => void): MapMarker {
     render: (onLoad) => <PhotoPin pin={pin} onLoad={onLoad} />,
     onPress,
   };
+}
+
+/** A screenful of new pins would hold up the map for several frames, so they come a few at a time. */
+function useGradually(wanted: readonly MapMarker[]) {
+  const [shown, setShown] = useState<readonly MapMarker[]>([]);
+  useEffect(() => {
+    if (shown === wanted || shown.length + wanted.length === 0) return;
+    const mounted = new Set(shown.map(({ id }) => id));
+    let room = PINS_AT_ONCE;
+    const next = wanted.filter(({ id }) => mounted.has(id) || room-- > 0);
+    const timer = setTimeout(
+      () => setShown(next.length < wanted.length ? next : wanted),
+      BATCH_GAP_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [shown, wanted]);
+  return shown;
 }
 
 export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[] {
@@ -63,7 +91,7 @@ export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[]
   }).data;
 
   const zoom = fresh?.length ? viewport?.zoom : undefined;
-  return useMemo(() => {
+  const wanted = useMemo(() => {
     if (!enabled) return [];
     const heaps = (fresh ?? []).map((cover) => ({ cover, count: 1 }));
     const markers = [
@@ -73,6 +101,7 @@ export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[]
     // For a moment after Finish, both lists hold the walk's items.
     return [...new Map(markers.map((marker) => [marker.id, marker])).values()];
   }, [enabled, stored, fresh, zoom]);
+  return useGradually(wanted);
 }
 
 const styles = StyleSheet.create({

@@ -167,7 +167,7 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
     const map = await drawPlace(home, { ...stage, width });
     if (home) drawCaption(pen, drawing, map, home.name, captionSize);
 
-    const label = captionSize * 2;
+    const label = captionSize * 2.25;
     const pitch = (stage.height + label) / trips.length;
     for (const [index, trip] of trips.entries()) {
       const [top, bottom] = [index, index + 1].map(
@@ -187,7 +187,7 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
         color: look.text,
         maxWidth: tripWidth,
       } as const;
-      pen.text(trip.name, { x: box.x, y: bottom - label + captionSize * 0.98 }, lettering);
+      pen.text(trip.name, { x: box.x, y: bottom - label + captionSize * 0.9 }, lettering);
     }
   }
 
