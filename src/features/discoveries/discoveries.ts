@@ -4,6 +4,7 @@ import type { Fix } from '../../geo/route';
 import { boxAround, greatCircleM } from '../../geo/sphere';
 import type { Background } from '../../live/background';
 import { EVERY_TOPIC } from '../../live/changes';
+import { createPacer } from '../../live/job';
 import { createLive, type Live } from '../../live/live';
 import { createMemo } from '../../live/memo';
 import { createQueue } from '../../live/queue';
@@ -31,8 +32,6 @@ interface Deps extends CollectionDeps, PlaceCacheDeps {
   background: Background;
   eraser: Eraser;
 }
-
-export type Discoveries = ReturnType<typeof createDiscoveries>;
 
 export const distanceM = (a: LatLon, b: LatLon) => getDistance(a, b, 0.1);
 
@@ -69,9 +68,10 @@ export function createDiscoveries(deps: Deps) {
     return marked(lookup, () => markCollected(lookup));
   }
 
-  async function collectAlong(walkId: string, fixes: readonly Fix[]): Promise<Collected[]> {
+  async function collectAlong(walkId: string, fixes: readonly Fix[], pace?: () => Promise<void>) {
     const found = new Map<string, Collected>();
     for (const fix of fixes) {
+      await pace?.();
       for (const place of await around(fix)) {
         if (Math.abs(place.lat - fix.lat) > COLLECT_DEG || place.collectedAt !== null) continue;
         if (found.has(place.id) || distanceM(fix, place) > COLLECT_M) continue;
@@ -96,7 +96,8 @@ export function createDiscoveries(deps: Deps) {
   walks.events.subscribe((event) => {
     if (event.type === 'deleted' || event.walk.source === 'imported' || !pro.isActive()) return;
     if (event.cause === 'edited' || event.cause === 'merged') return;
-    background.run(() => inTurn(() => collectAlong(event.walk.id, event.track.lines.flat())));
+    const fixes = event.track.lines.flat();
+    background.run(() => inTurn(() => collectAlong(event.walk.id, fixes, createPacer())));
   });
 
   let walkId: string | undefined;

@@ -48,7 +48,7 @@ test('a clock set far back does not keep Pro alive', () => {
 });
 
 test('a slow check cannot undo a purchase made meanwhile', async () => {
-  let delay: Promise<void> | undefined;
+  let delay = Promise.resolve();
   const walker = await createTestWalker({
     services: ({ entitlements }) => ({
       entitlements: { ...entitlements, check: () => entitlements.check().finally(() => delay) },

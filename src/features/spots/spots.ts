@@ -34,8 +34,6 @@ interface Deps {
   pro: Pro;
 }
 
-export type Spots = ReturnType<typeof createSpots>;
-
 /** The one writer of spots and their photos. A spot outlives its walk. Its topic is 'spots'. */
 export function createSpots({ db, ledger, changes, background, files, clock, system, pro }: Deps) {
   const get = (id: string, sql: Sql = db) =>

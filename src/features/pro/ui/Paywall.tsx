@@ -100,9 +100,7 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
           message="It has no store, so Pro can’t be bought or restored in it."
         />
       )}
-      <Pitch feature={feature} />
-      {offerings.isPending && <Loading />}
-      {offerings.isError && (
+      {offerings.isError && !unconfirmed && (
         <Banner
           icon="warning"
           tone="danger"
@@ -111,6 +109,8 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
           action={{ label: 'Try again', onPress: () => void offerings.refetch() }}
         />
       )}
+      <Pitch feature={feature} />
+      {offerings.isPending && <Loading />}
       {offerings.data && chosen && (
         <PlanPicker
           offerings={offerings.data}

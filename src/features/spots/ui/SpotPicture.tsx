@@ -20,6 +20,8 @@ export function SpotPicture({ uri, style, iconSize = 20, onLoad }: Props) {
           source={{ uri }}
           alt=""
           accessibilityLabel=""
+          // A copy in the library’s disk cache would outlive “Delete all data”.
+          cachePolicy="memory"
           onDisplay={onLoad}
           style={StyleSheet.absoluteFill}
         />
