@@ -89,7 +89,7 @@ export function NativeMap({ ref, scheme, interactive, ...props }: MapViewProps) 
               }
             : { initialRegion: appleRegion(opening, size), showsPointsOfInterests: false })}
           userInterfaceStyle={scheme}
-          mapPadding={paddingFor(props.bottomInset, size)}
+          mapPadding={paddingFor(props.bottomInset, size, provider)}
           rotateEnabled={false}
           pitchEnabled={false}
           showsBuildings={false}

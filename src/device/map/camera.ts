@@ -10,13 +10,15 @@ export interface Size {
   height: number;
 }
 
-const SMALLEST_UNPADDED_HEIGHT = 40;
+/** Apple Maps adds the safe areas to the padding, and can fit no region once nothing is left. */
+const SMALLEST_UNPADDED_HEIGHT = { google: 40, apple: 140 };
 
 const degreesAcross = (zoom: number, width: number) => (360 * width) / (TILE_POINTS * 2 ** zoom);
 
 /** Padding lifts the map's credit, but also moves its centre, unless the top has as much. */
-export function paddingFor(bottomInset: number, { height }: Size): EdgePadding {
-  const inset = Math.max(0, Math.min(bottomInset, (height - SMALLEST_UNPADDED_HEIGHT) / 2));
+export function paddingFor(bottomInset: number, { height }: Size, provider: Provider): EdgePadding {
+  const room = height - SMALLEST_UNPADDED_HEIGHT[provider];
+  const inset = Math.max(0, Math.min(bottomInset, room / 2));
   return { top: inset, bottom: inset, left: 0, right: 0 };
 }
 
