@@ -75,6 +75,14 @@ export function checkLinking(root: string, build: Build) {
     swift += source;
   }
 
+  // Expo sends an event to every module that declares its name.
+  const events =
+    swift
+      .match(/Events\([^)]*/g)
+      ?.join()
+      .match(/"\w+"/g) ?? [];
+  assert.deepEqual(events, [...new Set(events)], 'two modules share an event');
+
   const adapters = filesIn(join(ROOT, 'src/device'), /\.tsx?$/)
     .map(read)
     .join('\n');

@@ -4,7 +4,7 @@ const BATCH = 200;
 
 /** modules/watch-link */
 export interface WatchLinkModule {
-  addListener(event: 'onChange', listener: () => void): { remove(): void };
+  addListener(event: 'onWatchChange', listener: () => void): { remove(): void };
   isInstalled(): boolean;
   unread(limit: number): Promise<WatchDelivery[]>;
   acknowledge(ids: string[]): Promise<void>;
@@ -16,7 +16,7 @@ export function watchLink(native: WatchLinkModule): WatchLink {
   return {
     changed: {
       subscribe(listener) {
-        const subscription = native.addListener('onChange', listener);
+        const subscription = native.addListener('onWatchChange', listener);
         return () => subscription.remove();
       },
     },
