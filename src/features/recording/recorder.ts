@@ -23,6 +23,8 @@ const OFFER_END_AFTER_MS = 10 * MINUTE_MS;
 const UPKEEP_MS = 10_000;
 /** A fix dated further ahead would make every true one after it look out of order. */
 const MAX_AHEAD_MS = 60 * MINUTE_MS;
+/** How long the phone must have had no fix of its own before the watch's are shown. */
+const OWN_SILENCE_MS = 15_000;
 
 interface FinishOptions {
   at?: number;
@@ -44,6 +46,8 @@ export interface Recorder {
   resume(at?: number): Promise<void>;
   /** The watch's own total, which is shown while the phone has measured less. */
   reportDistance(distanceM: number): void;
+  /** The watch's latest fixes, shown but not stored while the phone has none of its own. */
+  reportFixes(fixes: readonly Fix[]): Promise<void>;
   /** The walk once every delivered fix is in, with the distance that Finish would measure. */
   caughtUp(): Promise<ActiveWalk | null>;
   /** Saves the walk whatever its length: callers ask first, using `shortness`. */
@@ -72,7 +76,12 @@ export function createRecorder(deps: Deps): Recorder {
   const enqueue = createQueue();
   /** The delivery at the end of the queue, which later ones join until its turn comes. */
   let gathering: { batches: (readonly Fix[])[]; recorded: Promise<void> } | null = null;
-  let current: { session: Session; progress: Progress; storageFull: boolean } | null = null;
+  let current: {
+    session: Session;
+    progress: Progress;
+    storageFull: boolean;
+    ownFixAt: number;
+  } | null = null;
   let stopUpkeep: (() => void) | undefined;
 
   const now = () => Math.round(clock.now());
@@ -115,7 +124,7 @@ export function createRecorder(deps: Deps): Recorder {
       progress.add(segment.fixes);
       if (segment.endedAt !== Infinity) progress.breakLine();
     }
-    current = { session, progress, storageFull: false };
+    current = { session, progress, storageFull: false, ownFixAt: fixes[fixes.length - 1]?.t ?? 0 };
     scheduleUpkeep();
   }
 
@@ -152,18 +161,28 @@ export function createRecorder(deps: Deps): Recorder {
     await matchUpdates();
   }
 
+  function inRunningStretch(batch: readonly Fix[]) {
+    const since = current?.session.resumedAt ?? Infinity;
+    return storedFixes(batch).filter(({ t }) => t >= since && t <= now() + MAX_AHEAD_MS);
+  }
+
+  function show(fixes: readonly Fix[]) {
+    if (!current || fixes.length === 0) return;
+    const trusted = current.progress.add(fixes);
+    publish();
+    if (trusted.length > 0) moved.emit({ walkId: current.session.id, fixes: trusted });
+  }
+
   async function record(batch: readonly Fix[]) {
-    const since = current?.session.resumedAt ?? null;
-    if (!current || since === null) return;
-    const fixes = storedFixes(batch).filter(({ t }) => t >= since && t <= now() + MAX_AHEAD_MS);
-    if (fixes.length === 0) return;
+    const fixes = inRunningStretch(batch);
+    const latest = fixes[fixes.length - 1];
+    if (!current || !latest) return;
+    current.ownFixAt = Math.max(current.ownFixAt, latest.t);
 
     // Fixes first: after a kill, everything else is worked out from them.
     journal.noteFixes(fixes);
     if (!current.storageFull) await save();
-    const trusted = current.progress.add(fixes);
-    publish();
-    if (trusted.length > 0) moved.emit({ walkId: current.session.id, fixes: trusted });
+    show(fixes);
   }
 
   function receive(batch: readonly Fix[]) {
@@ -235,6 +254,11 @@ export function createRecorder(deps: Deps): Recorder {
       current?.progress.report(distanceM, now());
       publish();
     },
+    reportFixes: (fixes) =>
+      inTurn(async () => {
+        const from = (current?.ownFixAt ?? 0) + OWN_SILENCE_MS;
+        show(inRunningStretch(fixes).filter(({ t }) => t > from));
+      }),
     caughtUp: () =>
       inTurn(async () => {
         publish();

@@ -39,13 +39,18 @@ function keptTogether(a: Route, b: Route): boolean {
   return near.length > samples.length / 2;
 }
 
-/** Other stored walks that overlap the route in both time and place. */
+const shareTime = (a: TimeRange, b: TimeRange) =>
+  overlapMs(a, b) >= Math.min(lengthMs(a), lengthMs(b)) * MIN_OVERLAP;
+
+/** Whether two recordings overlap in both time and place. */
+export const isSameOuting = (a: Route, b: Route) =>
+  shareTime(spanOf(a), spanOf(b)) && keptTogether(a, b);
+
 export async function duplicatesOf(sql: Sql, id: string, route: Route): Promise<Walk[]> {
   const span = spanOf(route);
   const duplicates: Walk[] = [];
   for (const other of await walksDuring(sql, span)) {
-    const shorterMs = Math.min(lengthMs(span), lengthMs(other));
-    if (other.id === id || overlapMs(span, other) < shorterMs * MIN_OVERLAP) continue;
+    if (other.id === id || !shareTime(span, other)) continue;
     if (keptTogether(route, await readRoute(sql, other.id))) duplicates.push(other);
   }
   return duplicates;
