@@ -27,6 +27,8 @@ export interface WatchWalk {
 
 type LogEntry = [t: number, lat: number, lon: number, bpm: number];
 
+const fixOf = ([t, lat, lon]: LogEntry) => ({ t, lat, lon, accuracyM: 5, altitudeM: 20 });
+
 export const watchDurationS = ({ earlierS, resumedAt }: WatchWalk, now: number) =>
   earlierS + Math.max(0, now - (resumedAt ?? now)) / 1000;
 
@@ -34,7 +36,7 @@ export const watchDurationS = ({ earlierS, resumedAt }: WatchWalk, now: number) 
 const pulseAfter = (seconds: number) =>
   Math.round(118 - 34 * Math.exp(-seconds / 60) + 20 * Math.sin(seconds / 130));
 
-/** Behaves as targets/watch/Walker.swift does. */
+/** Behaves as targets/watch/Walker.swift does while no other app has a workout running. */
 export function watchAppStandIn(
   { body, clock, memory }: World,
   send: (message: Message | Recording) => void,
@@ -43,6 +45,7 @@ export function watchAppStandIn(
   const phone = remembered<PhoneState | null>(memory, 'watch.phone', null);
   const endedIds = remembered<string[]>(memory, 'watch.endedIds', []);
   let reportedAt = 0;
+  const unreported: LogEntry[] = [];
 
   const now = () => Math.round(clock.now());
   const pageKey = (entry: number) => `watch.log.${Math.floor(entry / PAGE)}`;
@@ -50,7 +53,8 @@ export function watchAppStandIn(
     JSON.parse(memory.getString(pageKey(entry)) ?? '[]') as LogEntry[];
 
   function report(type: Message['type'], { walkId, hr, steps, distanceM }: WatchWalk, t: number) {
-    send({ type, walkId, t, hr, steps: Math.round(steps), distanceM });
+    const fixes = type === 'heartRate' ? unreported.splice(0).map(fixOf) : null;
+    send({ type, walkId, t, hr, steps: Math.round(steps), distanceM, fixes });
   }
 
   function handOver({ walkId, pressedAt, steps, stretches, logged }: WatchWalk) {
@@ -61,13 +65,14 @@ export function watchAppStandIn(
     }
     endedIds.set([...endedIds.get(), walkId]);
     walk.set(null);
+    unreported.length = 0;
     send({
       type: 'recording',
       walkId,
       t: pressedAt,
       steps: Math.round(steps),
       stretches,
-      fixes: log.map(([t, lat, lon]) => ({ t, lat, lon, accuracyM: 5, altitudeM: 20 })),
+      fixes: log.map(fixOf),
       heartRates: log.map(([t, , , bpm]) => ({ t, bpm })),
     });
   }
@@ -86,6 +91,7 @@ export function watchAppStandIn(
       steps: before.steps + strideM / STRIDE_M,
     };
     walk.set(after);
+    unreported.push(entry);
     if (t - reportedAt < REPORT_GAP_MS) return;
     reportedAt = t;
     report('heartRate', after, Math.round(t));

@@ -18,6 +18,7 @@ const sentAt = (type: string, index: number) => ({
   t: path[index].t,
   hr: 120,
   steps: 20 * index,
+  fixes: type === 'heartRate' ? path.slice(index - 4, index) : null,
 });
 
 const MESSAGES = [

@@ -5,6 +5,15 @@ const time = z.int().min(0).max(Date.UTC(2200, 0));
 const count = z.int().nonnegative();
 const amount = z.number().nonnegative();
 const walkId = z.guid();
+const fixes = z.array(
+  z.object({
+    t: time,
+    lat: z.number(),
+    lon: z.number(),
+    accuracyM: z.number(),
+    altitudeM: z.number().nullable().default(null),
+  }),
+);
 
 /** A press of a button on the watch, or its latest readings. */
 export const messageSchema = z.object({
@@ -14,6 +23,8 @@ export const messageSchema = z.object({
   hr: amount.max(300).nullish(),
   steps: count.nullish(),
   distanceM: amount.nullish(),
+  /** Those since the previous reading. */
+  fixes: fixes.nullish(),
 });
 
 /** All that the watch measured on one walk, which was stopped at `t`. */
@@ -24,15 +35,7 @@ export const recordingSchema = z.object({
   steps: count,
   /** An interrupted one ended by a flat battery or another app's workout, not by Pause. */
   stretches: z.array(z.object({ startedAt: time, endedAt: time, isInterrupted: z.boolean() })),
-  fixes: z.array(
-    z.object({
-      t: time,
-      lat: z.number(),
-      lon: z.number(),
-      accuracyM: z.number(),
-      altitudeM: z.number().nullable().default(null),
-    }),
-  ),
+  fixes,
   heartRates: z.array(z.object({ t: time, bpm: count })),
 });
 

@@ -40,6 +40,8 @@ test('a walk started on the watch with the phone in a pocket is followed and sav
 
   const { watch } = walker.features;
   expect(walker.active()).toMatchObject({ source: 'watch', distanceM: metres(400) });
+  expect(walker.active().lines.flat().length).toBeGreaterThan(15);
+  expect(walker.active().newGroundM).toBeGreaterThan(300);
   expect(watch.bpm.get()).toBe(walker.onWrist().hr);
   const steps = watch.stepCount.get();
   expect(steps).toBeGreaterThan(500);
@@ -49,6 +51,23 @@ test('a walk started on the watch with the phone in a pocket is followed and sav
   expect(walk).toMatchObject({ steps, distanceM: metres(400), sources: ['watch'] });
   expect(walk.newCells).toBeGreaterThan(0);
   expect(walk.avgHr).toBeGreaterThan(100);
+});
+
+test('a phone with fixes of its own draws one line, not the watch’s as well', async () => {
+  const walker = await wearingWatch();
+  await walker.inRange(false);
+  await walker.phone('start');
+  await walker.go(100);
+  const before = walker.active().distanceM;
+  const { lat, lon } = walker.world.body.get();
+  const t = Math.round(walker.clock.now());
+  const fixes = [1, 2, 3].map((n) => ({ t: t + n * 4000, lat: lat + n * 8e-5, lon, accuracyM: 5 }));
+  await walker.wait(12_000);
+  walker
+    .link()
+    .deliver(JSON.stringify({ type: 'heartRate', walkId: walker.active().id, t, fixes }));
+  await walker.settle();
+  expect(walker.active().distanceM).toBe(before);
 });
 
 test('a heart rate that has not been renewed is no longer shown', async () => {

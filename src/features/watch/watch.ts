@@ -86,7 +86,9 @@ function connect(deps: Deps & { watchLink: WatchLink }, readings: Readings) {
     if (t < erasedAt || t > clock.now() + HOUR_MS) return;
     if (type === 'heartRate') {
       const walk = recorder.active.get();
-      if (walk?.id === walkId) await mirror.wakeIfRestored(walk, t);
+      if (walk?.id !== walkId) return;
+      await mirror.wakeIfRestored(walk, t);
+      await recorder.reportFixes(message.fixes ?? []);
     } else {
       await mirror.notePhonePresses();
       await (type === 'start' ? shared.startOnWatch(walkId, t) : shared.press({ type, walkId, t }));
