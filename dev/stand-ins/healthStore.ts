@@ -124,6 +124,14 @@ export function healthStoreStandIn(world: World) {
     },
     workout: async (id) =>
       matching({ anchor: null, since: 0 }).find((workout) => workout.id === id) ?? null,
+    async showsOthersWorkouts() {
+      requireReadable();
+      return mayRead();
+    },
+    async holdsWorkout(walkId) {
+      requireReadable();
+      return written.get().some((workout) => workout.walkId === walkId);
+    },
     metresDuring,
     stepsDuring: async (range) => (await metresDuring(range)) / STRIDE_M,
     async heartRateDuring(range) {

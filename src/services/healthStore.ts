@@ -52,6 +52,10 @@ export interface HealthStore {
   /** In the order that Health received them. Only the page after the last one is empty. */
   workouts(query: WorkoutQuery, limit: number): Promise<{ workouts: Workout[]; anchor: string }>;
   workout(id: string): Promise<Workout | null>;
+  /** Another source's workout, of any sport, is the only proof that workouts may be read. */
+  showsOthersWorkouts(): Promise<boolean>;
+  /** Whether Health has a workout that this app wrote for the walk, in any installation. */
+  holdsWorkout(walkId: string): Promise<boolean>;
 
   // Both merge the phone's and the watch's counts, and leave out what this app wrote.
   stepsDuring(range: TimeRange): Promise<number>;

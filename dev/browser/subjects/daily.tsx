@@ -156,7 +156,7 @@ const scenarios: Scenario[] = [
   {
     id: 'health-ten-years',
     title: 'Ten years of walks in Health',
-    next: 'Use the app while 3,650 walks import. Cancel it, or kill and relaunch: it goes on where it stopped.',
+    next: 'Use the app while 3,650 walks import. Cancel and resume it, or kill and relaunch: it goes on where it stopped.',
     before: (phone) => allowMotionAndHealth(phone).loadDays(TEN_YEARS),
   },
 ];

@@ -38,7 +38,8 @@ export const health = `
 
   CREATE TABLE ownWorkouts (
     walkId TEXT PRIMARY KEY,
-    attempted INTEGER NOT NULL,
+    stage TEXT NOT NULL,
+    edits TEXT NOT NULL,
     changesDue INTEGER NOT NULL
   ) WITHOUT ROWID;
   CREATE INDEX ownWorkoutsDue ON ownWorkouts (changesDue);

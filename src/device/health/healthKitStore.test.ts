@@ -61,10 +61,18 @@ test('a refused read gives empty replies', async () => {
   const { store, state, add } = await connected();
   add(TYPES.workout, dates(0, 10));
   add(TYPES.steps, { ...dates(0, 10), quantity: 900 });
+  expect(await store.showsOthersWorkouts()).toBe(true);
   state.readable = false;
   expect((await store.workouts(EVERYTHING, 10)).workouts).toEqual([]);
   expect(await store.stepsDuring(range(0, 60))).toBe(0);
   expect(await store.heartRateDuring(range(0, 60))).toEqual([]);
+
+  await store.saveWorkout(WALK);
+  expect(await store.showsOthersWorkouts()).toBe(false);
+  expect([await store.holdsWorkout('walk-1'), await store.holdsWorkout('walk-2')]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('reads another app’s pauses, weather and routes', async () => {
@@ -149,6 +157,14 @@ test.each([TYPES.workout, TYPES.steps, TYPES.route, null])(
     expect(counts()).toEqual([1, 2, 1]);
   },
 );
+
+test('removal clears the steps that deleting only the workout in Health leaves behind', async () => {
+  const { store, stored, counts } = await connected();
+  await store.saveWorkout(WALK);
+  stored(TYPES.workout)[0].deleted = true;
+  await store.removeWorkout(WALK.walkId);
+  expect(counts()[1]).toBe(0);
+});
 
 test('writes and removes a workout when its steps and route are refused', async () => {
   const { store, state, counts } = await connected();

@@ -54,10 +54,6 @@ const startingIn = ({ startedAt, endedAt }: TimeRange) => ({
   strictStartDate: true,
 });
 
-const taggedWith = (walkId: string) => ({
-  metadata: { withMetadataKey: 'HKExternalUUID', value: walkId },
-});
-
 export function healthKitStore(kit: HealthKit): HealthStore {
   const accessTo = (type: typeof WORKOUT | typeof ROUTE | typeof STEPS) =>
     WRITE_STATUSES[kit.authorizationStatusFor(type)];
@@ -71,6 +67,14 @@ export function healthKitStore(kit: HealthKit): HealthStore {
       throw sealed || !(await kit.isProtectedDataAvailableAsync()) ? new HealthLocked() : error;
     }
   }
+
+  const fromOthers = () => ({ NOT: [{ sources: [kit.currentAppSource()] }] });
+  const writtenFor = (walkId: string) => ({
+    metadata: { withMetadataKey: 'HKExternalUUID', value: walkId },
+    sources: [kit.currentAppSource()],
+  });
+  const find = (filter: Library.FilterForWorkouts, limit: number) =>
+    reading(() => kit.queryWorkoutSamples({ filter, limit }));
 
   function adopt(proxy: Library.WorkoutProxyTyped) {
     const workout = workoutFrom(proxy, kit.currentAppSource().bundleIdentifier);
@@ -90,7 +94,7 @@ export function healthKitStore(kit: HealthKit): HealthStore {
     );
 
   async function sum(type: typeof STEPS | typeof DISTANCE, unit: 'count' | 'm', range: TimeRange) {
-    const filter = { date: startingIn(range), NOT: [{ sources: [kit.currentAppSource()] }] };
+    const filter = { date: startingIn(range), ...fromOthers() };
     const { sumQuantity } = await reading(() =>
       kit.queryStatisticsForQuantity(type, ['cumulativeSum'], { unit, filter }),
     );
@@ -151,11 +155,11 @@ export function healthKitStore(kit: HealthKit): HealthStore {
     },
     async workout(id) {
       // A malformed `uuid` would be dropped from the filter and match everything; `uuids` is not.
-      const [proxy] = await reading(() =>
-        kit.queryWorkoutSamples({ limit: 1, filter: { uuids: [id] } }),
-      );
+      const [proxy] = await find({ uuids: [id] }, 1);
       return proxy ? adopt(proxy) : null;
     },
+    showsOthersWorkouts: async () => (await find(fromOthers(), 1)).length > 0,
+    holdsWorkout: async (walkId) => (await find(writtenFor(walkId), 1)).length > 0,
 
     stepsDuring: (range) => sum(STEPS, 'count', range),
     metresDuring: (range) => sum(DISTANCE, 'm', range),
@@ -187,9 +191,8 @@ export function healthKitStore(kit: HealthKit): HealthStore {
       return saved.uuid;
     },
     async removeWorkout(walkId) {
-      const filter = { ...taggedWith(walkId), sources: [kit.currentAppSource()] };
-      const found = await reading(() => kit.queryWorkoutSamples({ limit: NO_LIMIT, filter }));
-      if (found.length === 0) return;
+      const filter = writtenFor(walkId);
+      const found = await find(filter, NO_LIMIT);
       // A route carries no tag, and is found only through its workout, which therefore goes last.
       if (accessTo(ROUTE) === 'granted')
         for (const workout of found) await remove(ROUTE, { workout });

@@ -7,7 +7,7 @@ import { withoutGaps } from '../../time/ranges';
 
 const EVENT = { pause: 1, resume: 2 };
 
-const pausesSchema = z.array(z.object({ startedAt: z.int(), endedAt: z.int() }));
+const pausesSchema = z.array(z.object({ startedAt: z.number(), endedAt: z.number() }));
 
 /** The library can't write pause events, so the app's own workouts carry theirs as metadata. */
 export function metadataFor({ walkId, stretches }: OutgoingWorkout, whole: TimeRange) {

@@ -1,8 +1,9 @@
 import { createBackoff } from '../../live/chore';
 import { askedHealth, unlessLocked, type HealthStore } from '../../services/healthStore';
 import type { Lifecycle, System } from '../../services/system';
+import { DAY_MS } from '../../time/localDate';
 import { createHeartRateLookup, type HeartRateLookupDeps } from './heartRateLookup';
-import { createHistoryImport, showsSteps, type HistoryImportDeps } from './historyImport';
+import { createHistoryImport, type HistoryImportDeps } from './historyImport';
 import { createWriteBack, type WriteBackDeps } from './writeBack';
 
 const HEALTH_APP_URL = 'x-apple-health://';
@@ -52,10 +53,10 @@ function connectTo(store: HealthStore, deps: Deps) {
   // A launch in the background may be the first since a write was cut short.
   writeBack.nudge();
 
+  /** iOS hides whether reading is allowed, but a carried iPhone always has recent steps. */
   async function showsAnything() {
-    if (await showsSteps(store, clock.now())) return true;
-    const { workouts } = await store.workouts({ anchor: null, since: 0 }, 20);
-    return workouts.some((workout) => !workout.own);
+    const lastWeek = { startedAt: clock.now() - 7 * DAY_MS, endedAt: clock.now() };
+    return (await store.stepsDuring(lastWeek)) > 0 || store.showsOthersWorkouts();
   }
 
   return {
@@ -79,6 +80,7 @@ function connectTo(store: HealthStore, deps: Deps) {
         reads: askedHealth(store) !== null && !!(await unlessLocked(showsAnything())),
         writes,
         unsavedWalks: writes ? await writeBack.countDue() : 0,
+        importCancelled: await history.isCancelled(),
         lastImport: await history.lastReport(),
       };
     },

@@ -75,6 +75,11 @@ test('a bad workout stops nothing, is reported, and is taken once it can be read
   expect(await count(w)).toBe(5);
 });
 
+test('workouts that all lack a route point to the switch for routes', () => {
+  const { title, message } = describeImport({ requested: true, counts: { 'no-route': 12 } });
+  expect(`${title}. ${message}`).toMatch(/^No routes found. Skipped 12 .* Re-import history/);
+});
+
 test('nothing is counted or cleared during a workout’s pause', async () => {
   const startedAt = START_AT - HOUR_MS;
   const pauses = [{ startedAt: startedAt + 40_000, endedAt: startedAt + 100_000 }];
@@ -86,7 +91,7 @@ test('nothing is counted or cleared during a workout’s pause', async () => {
   expect((await w.features.walks.track(walk.id)).lines).toHaveLength(2);
 });
 
-test('an import that is cancelled or locked out goes on later, and reads each route once', async () => {
+test('a cancelled import waits to be resumed, a locked-out one doesn’t, and no route is read twice', async () => {
   const reads = [];
   const workouts = hourly(60).map((workout, index) => ({
     ...workout,
@@ -102,12 +107,21 @@ test('an import that is cancelled or locked out goes on later, and reads each ro
   expect(w.features.health.importing.state.get().status).toBe('cancelled');
   expect(await count(w)).toBe(12);
 
+  await w.wait(HOUR_MS);
   await w.reopen();
-  expect(await count(w)).toBe(56);
+  expect(await count(w)).toBe(12);
+  w.standIns.healthStore.add(workoutAt(w.clock.now() - HOUR_MS / 2));
+  await w.reopen();
+  expect(await count(w)).toBe(13);
+  expect((await w.features.health.status()).importCancelled).toBe(true);
+
+  await connectHealth(w);
+  expect(await count(w)).toBe(57);
+  expect((await w.features.health.status()).importCancelled).toBe(false);
 
   w.standIns.healthStore.locked.set(false);
   await w.reopen();
-  expect(await count(w)).toBe(62);
+  expect(await count(w)).toBe(63);
   expect(reads.filter((index) => index !== 54)).toHaveLength(59);
 });
 

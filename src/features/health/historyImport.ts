@@ -14,7 +14,6 @@ import type { WalkStore } from '../walks/walkStore';
 import type { Weather } from '../weather/weather';
 import { isNews, type ImportReport, type Outcome } from './importReport';
 import { routeOf, walkIdOf } from './workoutWalk';
-import { adoptWorkout } from './writeBack';
 
 const PAGE_SIZE = 50;
 const RECHECK_FOR_MS = 7 * DAY_MS;
@@ -27,6 +26,8 @@ interface Cursor {
   provenAnchor: string | null;
   /** A re-import, until it has reached the end, takes deleted and erased walks too. */
   revive: boolean;
+  /** After Cancel, only later workouts are taken, until the user resumes from the earlier place. */
+  cancelled?: { at: number; place: Cursor };
 }
 
 const START: Cursor = { anchor: null, provenAnchor: null, revive: false };
@@ -43,11 +44,6 @@ export interface HistoryImportDeps {
   weather: Weather;
 }
 
-/** iOS hides whether reading is allowed, but a carried iPhone always has recent steps. */
-export async function showsSteps(health: HealthStore, now: number) {
-  return (await health.stepsDuring({ startedAt: now - 7 * DAY_MS, endedAt: now })) > 0;
-}
-
 /** A locked phone or a fault of SQLite's disk would fail every workout, and so stops the import. */
 function blameWorkout(error: unknown): Outcome {
   if (error instanceof HealthLocked || /disk (is full|I\/O)/.test(String(error))) throw error;
@@ -57,6 +53,7 @@ function blameWorkout(error: unknown): Outcome {
 export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore) {
   const { db, changes, clock, eraser, settings, recorder, walks, heartRate, weather } = deps;
   const job = createJob<ImportReport>();
+  const readCursor = async () => (await readMark<Cursor>(db, CURSOR)) ?? START;
 
   async function recheckUntil(workout: Workout, giveUpAt: number) {
     if (giveUpAt > clock.now())
@@ -78,7 +75,6 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
         async alongside(tx) {
           await heartRate.save(tx, id, pulses);
           if (workout.weather) await weather.save(tx, id, workout.weather);
-          if (workout.own) await adoptWorkout(tx, id);
         },
       },
     );
@@ -113,9 +109,9 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
   }
 
   async function plan() {
-    const cursor = (await readMark<Cursor>(db, CURSOR)) ?? START;
-    const proven = await showsSteps(health, clock.now());
-    const since = cursor.revive ? 0 : ((await eraser.erasedAt()) ?? 0);
+    const cursor = await readCursor();
+    const proven = await health.showsOthersWorkouts();
+    const since = cursor.revive ? 0 : (cursor.cancelled?.at ?? (await eraser.erasedAt()) ?? 0);
     const anchor = proven ? cursor.provenAnchor : cursor.anchor;
     const total = await health.countWorkouts({ anchor, since });
     return { cursor: { ...cursor, anchor }, proven, since, total };
@@ -156,6 +152,8 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
     return enqueue(async () => {
       await recorder.ready;
       if (how === 'afresh') await writeMark(db, CURSOR, { ...START, revive: true });
+      const { cancelled } = await readCursor();
+      if (how === 'requested' && cancelled) await writeMark(db, CURSOR, cancelled.place);
       const prepare = () => recheck(() => turn === ownTurn).then(plan);
       // Most returns to the foreground find nothing, and must not flash a progress bar.
       const planned = how === 'automatic' ? await prepare() : null;
@@ -164,20 +162,28 @@ export function createHistoryImport(deps: HistoryImportDeps, health: HealthStore
     });
   }
 
-  /** Also drops the runs that were waiting behind this one. */
-  async function cancel() {
+  /** Also drops the runs that were waiting behind this one. `then` goes before any later run. */
+  async function halt(then = async () => {}) {
     turn++;
-    await job.cancel();
-    await enqueue(async () => undefined);
+    await Promise.all([job.cancel(), enqueue(then)]);
   }
 
-  eraser.register({ stop: cancel, forget: job.dismiss });
+  async function setAside() {
+    if (job.state.get().status !== 'cancelled') return;
+    const cursor = await readCursor();
+    const cancelled = { at: clock.now(), place: cursor.cancelled?.place ?? cursor };
+    await writeMark(db, CURSOR, { ...START, cancelled });
+    changes.emit('health');
+  }
+
+  eraser.register({ stop: () => halt(), forget: job.dismiss });
 
   return {
     state: job.state,
     dismiss: job.dismiss,
     run,
-    cancel,
+    cancel: () => halt(setAside),
+    isCancelled: async () => !!(await readCursor()).cancelled,
     lastReport: () => readMark<ImportReport>(db, REPORT),
   };
 }

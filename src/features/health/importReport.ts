@@ -30,6 +30,12 @@ export function describeImport({ counts }: ImportReport): { title: string; messa
   });
   if (!counts.imported && skipped.length === 0)
     return { title: 'No walks found', message: `Expected some? ${HOW_TO_ALLOW}` };
+  // Routes have a switch of their own in Health, and refused ones look like none.
+  if (!counts.imported && skipped.length === 1 && counts['no-route'])
+    return {
+      title: 'No routes found',
+      message: `Skipped ${skipped[0]}. Expected some? ${HOW_TO_ALLOW} Then tap Re-import history in Settings.`,
+    };
   return {
     title: counts.imported ? `Imported ${counted(counts.imported, 'walk')}` : 'No new walks',
     message: skipped.length > 0 ? `Skipped ${skipped.join(', ')}.` : undefined,

@@ -7,7 +7,9 @@ import {
   straightRoute,
 } from '../../../test/support/createTestWalker';
 import { connectHealth } from '../../../test/support/workouts';
+import { readWhole } from '../../services/files';
 import { HOUR_MS, MINUTE_MS } from '../../time/localDate';
+import { fileOf } from '../file-import/formats/chunks';
 
 const route = straightRoute({ lengthM: 150 });
 const written = (w) => w.standIns.healthStore.written.get();
@@ -82,6 +84,49 @@ test('a trim rewrites the workout with fewer steps, and undoing it restores them
   await w.features.health.removeWorkout(id);
   await w.reopen();
   expect(written(w)).toEqual([]);
+});
+
+test.each([
+  ['alone', () => undefined],
+  ['over Health’s copy', (w) => w.features.health.reimport().then(w.settle)],
+])('a backup restored %s writes nothing, and a trim still finds its workout', async (_, before) => {
+  const w = await connectedWalker();
+  const { backup, eraser, files, health, walks } = w.features;
+  const { id, startedAt, endedAt } = await w.walk(route);
+  const workouts = written(w);
+  const bytes = await readWhole(files, (await backup.create()).result.file.uri);
+  await eraser.eraseAll();
+  await before(w);
+  await backup.restore(fileOf('a.walkbackup', bytes));
+  await w.reopen();
+  expect(written(w)).toEqual(workouts);
+  expect(await health.hasWorkout(id)).toBe(true);
+
+  const halfway = Math.round((startedAt + endedAt) / 2);
+  await walks.setCuts(id, [{ startedAt: halfway, endedAt }]);
+  await w.settle();
+  expect(written(w)).toMatchObject([{ endedAt: halfway }]);
+});
+
+test('a newer filter rewrites no workout', async () => {
+  const w = await connectedWalker();
+  await w.walk(route);
+  const workouts = written(w);
+  await w.features.db.run('UPDATE walks SET filterVersion = 0');
+  await w.relaunch();
+  expect(await w.features.db.all('SELECT id FROM walks WHERE filterVersion = 0')).toEqual([]);
+  expect(written(w)).toEqual(workouts);
+});
+
+test('a trim writes nothing for an imported walk, or one whose workout was deleted in Health', async () => {
+  const w = await connectedWalker();
+  await w.walk(route);
+  w.standIns.healthStore.written.set([]);
+  for (const { id, endedAt } of await w.features.walks.list())
+    await w.features.walks.setCuts(id, [{ startedAt: endedAt - 20_000, endedAt }]);
+  await w.settle();
+  expect(written(w)).toEqual([]);
+  expect((await w.features.health.status()).unsavedWalks).toBe(0);
 });
 
 test('a locked phone writes a watch’s walk at once, and its late route and steps when unlocked', async () => {

@@ -47,7 +47,7 @@ function ImportBanner({ health }: { health: Health }) {
           message={
             state.status === 'failed'
               ? messageOf(state.error)
-              : 'It goes on from here the next time you open the app.'
+              : 'The rest waits until you resume it, here or in Settings.'
           }
           action={{ label: 'Resume import', onPress: resume.run }}
           onDismiss={dismiss}

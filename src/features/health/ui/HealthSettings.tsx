@@ -9,10 +9,12 @@ import { messageOf } from '../../../text/messageOf';
 import { useFeatures, useLive, useStored } from '../../../useFeatures';
 import { useShown } from '../../map/ui/useShown';
 import type { Health } from '../health';
-import { describeImport, HOW_TO_ALLOW, type ImportReport } from '../importReport';
+import { describeImport, HOW_TO_ALLOW } from '../importReport';
 import { ImportProgress } from './ImportProgress';
 
-function describeStatus({ reads, writes, unsavedWalks }: Awaited<ReturnType<Health['status']>>) {
+type Status = Awaited<ReturnType<Health['status']>>;
+
+function describeStatus({ reads, writes, unsavedWalks }: Status) {
   if (!writes)
     return reads
       ? { title: 'Connected, read only', detail: 'New walks aren’t saved to Health' }
@@ -23,9 +25,10 @@ function describeStatus({ reads, writes, unsavedWalks }: Awaited<ReturnType<Heal
     : { title: 'Connected for saving', detail: waiting || 'Health shows this app nothing to read' };
 }
 
-function ReimportRow({ health, last }: { health: Health; last?: ImportReport | null }) {
+function ImportRows({ health, status }: { health: Health; status?: Status }) {
   const state = useShown(health.importing.state);
   const reimport = useAction(health.reimport);
+  const resume = useAction(health.connect);
   if (state.status === 'running')
     return (
       <View style={{ padding: space.l }}>
@@ -35,19 +38,29 @@ function ReimportRow({ health, last }: { health: Health; last?: ImportReport | n
 
   function outcome() {
     if (state.status === 'failed') return messageOf(state.error);
-    if (state.status === 'cancelled') return 'Import stopped.';
-    if (!last) return undefined;
-    const { title, message = '' } = describeImport(last);
+    if (!status?.lastImport || status.importCancelled) return undefined;
+    const { title, message = '' } = describeImport(status.lastImport);
     return `${title}. ${message}`;
   }
   return (
-    <Row
-      icon="refresh"
-      title="Re-import history"
-      detail={outcome()}
-      onPress={reimport.run}
-      trailing={null}
-    />
+    <>
+      {status?.importCancelled && (
+        <Row
+          icon="play"
+          title="Resume import"
+          detail="You stopped it, so some past walks are missing"
+          onPress={resume.run}
+          trailing={null}
+        />
+      )}
+      <Row
+        icon="refresh"
+        title="Re-import history"
+        detail={outcome()}
+        onPress={reimport.run}
+        trailing={null}
+      />
+    </>
   );
 }
 
@@ -77,7 +90,7 @@ function HealthSection({ health }: { health: Health }) {
         {...(status.data ? describeStatus(status.data) : unknown)}
         onPress={connect.run}
       />
-      <ReimportRow health={health} last={status.data?.lastImport} />
+      <ImportRows health={health} status={status.data} />
     </Section>
   );
 }
