@@ -18,6 +18,8 @@ export interface MapLine {
   paths: readonly (readonly LatLon[])[];
   color: string;
   width: number;
+  /** Whose data the line is, which the map must show while it is drawn. */
+  credit?: string;
 }
 
 export interface MapMarker extends LatLon {
