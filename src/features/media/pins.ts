@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Viewport } from '../../geo/coordinates';
-import { latToY, lonToX, TILE_POINTS } from '../../geo/mercator';
+import { latToY, lonToX } from '../../geo/mercator';
+import { groupPins } from '../../geo/pinGroups';
 import type { MediaItem } from './mediaItem';
 
 /** In points. Pins any closer would hide the map that they are on. */
@@ -47,17 +48,16 @@ export function squaresIn({ bounds, zoom }: Viewport): Squares[] {
 /** Takes each square's newest item and count, and joins those whose pins would crowd each other. */
 export function gatherPins(heaps: readonly { cover: MediaItem; count: number }[], zoom: number) {
   const level = levelAt(zoom);
-  const reach = PIN_SPACING / (TILE_POINTS * 2 ** zoom);
-  const placed: { x: number; y: number; pin: Pin }[] = [];
-  for (const { cover, count } of [...heaps].sort((a, b) => b.cover.takenAt - a.cover.takenAt)) {
-    const [x, y] = [lonToX(cover.lon), latToY(cover.lat)];
-    const [column, row] = [Math.floor(x * 2 ** level), Math.floor(y * 2 ** level)];
-    const square = { level, west: column, east: column, north: row, south: row };
-    const near = placed.find((at) => Math.abs(at.x - x) < reach && Math.abs(at.y - y) < reach);
-    if (near) {
-      near.pin.count += count;
-      near.pin.squares.push(square);
-    } else placed.push({ x, y, pin: { cover, count, squares: [square] } });
-  }
-  return placed.map(({ pin }) => pin);
+  const newestFirst = heaps
+    .map((heap) => ({ ...heap, lat: heap.cover.lat, lon: heap.cover.lon }))
+    .sort((a, b) => b.cover.takenAt - a.cover.takenAt);
+  return groupPins(newestFirst, zoom, PIN_SPACING).map((group): Pin => ({
+    cover: group[0].cover,
+    count: group.reduce((sum, { count }) => sum + count, 0),
+    squares: group.map(({ lat, lon }) => {
+      const column = Math.floor(lonToX(lon) * 2 ** level);
+      const row = Math.floor(latToY(lat) * 2 ** level);
+      return { level, west: column, east: column, north: row, south: row };
+    }),
+  }));
 }
