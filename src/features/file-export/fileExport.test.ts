@@ -82,6 +82,16 @@ test('exporting everything and importing it gives the same walks and fog', async
   expect(await everything(second)).toEqual(await everything(first));
 });
 
+test('one walk’s file holds no place that was cut, yet gives the same walk and fog', async () => {
+  const [first, second] = [await createTestWalker(), await createTestWalker()];
+  const walk = await eventfulWalk(first);
+  await first.features.fileExport.shareWalk(walk);
+  await importFiles(second, [(await shared(first)).source]);
+  const [before, after] = [await everything(first), await everything(second)];
+  expect([after.walks[0].walk, after.fog]).toEqual([before.walks[0].walk, before.fog]);
+  expect(after.walks[0].route[0].fixes[0].t).toBeGreaterThanOrEqual(walk.cuts[0].endedAt);
+});
+
 test('another reader sees the mended walk, with its pause and pulse', async () => {
   const walker = await createTestWalker();
   const walk = await eventfulWalk(walker);

@@ -9,7 +9,7 @@ import type { Walk } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
 import { walkTitle } from '../walks/walkTitle';
 import type { Weather } from '../weather/weather';
-import { gpxLines } from './gpxWriter';
+import { gpxLines, withoutCutFixes, type WalkContents } from './gpxWriter';
 import { createZipWriter } from './zipWriter';
 
 interface Deps {
@@ -47,20 +47,21 @@ export function createFileExport({
   const job = createJob<string>();
   eraser.register({ stop: job.cancel });
 
+  const contentsOf = async (walk: Walk): Promise<WalkContents> => ({
+    walk,
+    route: await walks.route(walk.id),
+    heartRate: await heartRate.series(walk.id),
+    weather: await weather.of(walk.id),
+  });
+
   async function writeGpx(
-    walk: Walk,
+    contents: WalkContents,
     pace: () => Promise<void>,
     write: (bytes: Uint8Array, isLast: boolean) => Promise<void>,
   ) {
     const encoder = new TextEncoder();
-    const lines = gpxLines({
-      walk,
-      route: await walks.route(walk.id),
-      heartRate: await heartRate.series(walk.id),
-      weather: await weather.of(walk.id),
-    });
     let text = '';
-    for (const line of lines) {
+    for (const line of gpxLines(contents)) {
       text += `${line}\n`;
       if (text.length < PIECE_LENGTH) continue;
       await write(encoder.encode(text), false);
@@ -84,7 +85,11 @@ export function createFileExport({
         for (let copy = 2; taken.has(stem.toLowerCase()); copy++)
           stem = `${fileStem(walk)} (${copy})`;
         taken.add(stem.toLowerCase());
-        await writeGpx(walk, work.checkpoint, zip.add(`${stem}.gpx`, clock.now()));
+        await writeGpx(
+          await contentsOf(walk),
+          work.checkpoint,
+          zip.add(`${stem}.gpx`, clock.now()),
+        );
       }
     }
     return zip.close();
@@ -97,7 +102,8 @@ export function createFileExport({
     async shareWalk(walk: Walk) {
       const name = `${fileStem(walk)}.gpx`;
       const file = await files.create('cache', name);
-      await writeGpx(walk, createPacer(), (bytes) => file.write(bytes));
+      const contents = withoutCutFixes(await contentsOf(walk));
+      await writeGpx(contents, createPacer(), (bytes) => file.write(bytes));
       await shareSheet.share([{ uri: await file.close(), name, mimeType: 'application/gpx+xml' }]);
     },
 

@@ -65,6 +65,15 @@ function piecesOf(segment: Segment, cuts: readonly TimeRange[]) {
   return pieces;
 }
 
+/** For a file that may go to someone else: what was cut is often the way home. */
+export function withoutCutFixes(contents: WalkContents): WalkContents {
+  const route = contents.route.map((segment) => ({
+    ...segment,
+    fixes: piecesOf(segment, contents.walk.cuts).flatMap(({ kept }) => kept),
+  }));
+  return { ...contents, route };
+}
+
 /**
  * GPX 1.1, line by line. Other apps see the mended walk, with a `<trkseg>` for each stretch between
  * pauses and cuts. The `wtm` extension holds the rest, so that importing it restores the walk.
