@@ -13,8 +13,16 @@ test.each(
     walk: ['walking', 'Hike', 'speed_walking', 'Wanderung', 'WheelchairWalkPace', 'Snowshoe'],
     run: ['Running', 'TrailRun', 'trail_running', 'Lauf'],
     ride: ['Biking', 'EBikeRide', 'VirtualRide', 'mountain biking', 'HandCycling'],
+    virtual: ['VirtualRun', 'Virtueller Lauf'],
     drive: ['driving', 'car', 'motorcycling', 'snowmobiling'],
-    otherSport: ['AlpineSki', 'cross_country_skiing', 'Skilanglauf', 'Rowing', 'InlineSkate'],
+    otherSport: [
+      'AlpineSki',
+      'cross_country_skiing',
+      'Skilanglauf',
+      'Rowing',
+      'InlineSkate',
+      'soccer',
+    ],
   }),
 )('%s has many names', (kind, words) => {
   expect(words.map(statedKind)).toEqual(words.map(() => kind));
@@ -57,5 +65,6 @@ test('a plan is no walk, even where it has times', async () => {
   expect(await kindIn(tcxText(at(1.4)).replaceAll('Activity', 'Course'))).toBe('planned');
   expect(await kindIn(fitBytes(at(1.4), { course: true }))).toBe('planned');
   expect(await kindIn(gpx.replace(/<time>.*/g, ''))).toBe('untimed');
+  expect(await kindIn(gpx.replace(/(?<=<time>)[^<]*/g, '2026-01-01T09:00:00Z'))).toBe('untimed');
   expect(await kindIn(gpx.replace(/ lat=.*"/g, ''))).toBe('noPositions');
 });

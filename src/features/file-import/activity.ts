@@ -14,6 +14,7 @@ export const SKIP_REASONS = {
   ride: 'A ride, not a walk.',
   drive: 'A drive, not a walk.',
   otherSport: 'Another sport, not a walk.',
+  virtual: 'A virtual route, not real ground.',
   tooFast: 'Too fast to be on foot: a ride or a drive.',
   still: 'It hardly moves.',
 };
@@ -26,11 +27,15 @@ const WORDS: readonly [Kind, RegExp][] = [
   ['drive', /driv|motor|mobil|\b(car|auto|bus|train|atv|flight|flying|airplane)\b/],
   [
     'otherSport',
-    /swim|\b(ski|row|skat)|ski\b|board|kayak|canoe|paddl|sail|boat|surf|equestr|horse/,
+    /swim|\b(ski|row|skat)|ski\b|board|kayak|canoe|paddl|sail|boat|surf|equestr|horse|soccer|ball\b|tennis|rugby|hockey|cricket|schwimm/,
   ],
-  ['ride', /\brid(e|ing)\b|bik(e|ing)|cycl|\bmtb\b|radfahr|vélo|bici|fiets/],
-  ['walk', /walk|hik(e|ing)|trek|snowshoe|mountaineer|wande[rl]|spazier|marche|randonn|camm?in/],
-  ['run', /\brun|jog|lauf|course à pied|carrera|corsa|corrida|hardlo/],
+  ['ride', /\brid(e|ing)\b|bik(e|ing)|cycl|\bmtb\b|radfahr|vélo|bici|fiets|pedal|ライド|骑行|вело/],
+  ['virtual', /virtu[ae]l/],
+  [
+    'walk',
+    /walk|hik(e|ing)|trek|snowshoe|mountaineer|wande[rl]|spazier|marche|randonn|camm?in|sender|ウォー|ハイ[キク]|步行|徒步|健走|ходьб/,
+  ],
+  ['run', /\brun|jog|lauf|course à pied|carrera|corsa|corrida|hardlo|ランニング|跑|бег/],
 ];
 
 /** Strava's GPX often states no type, but its ready-made titles do. */
@@ -82,10 +87,21 @@ function kindByPace(route: Route): Kind {
   return mps > WALKING_MPS ? 'run' : 'walk';
 }
 
-export function kindOf({ planned, route, untimedPoints, activity, title }: Recording): Kind {
+/** Takes the route in order of time. */
+export function kindOf({
+  planned,
+  route,
+  untimedPoints,
+  activity,
+  title,
+  exported,
+}: Recording): Kind {
   if (planned) return 'planned';
   if (pointCount(route) === 0) return untimedPoints > 0 ? 'untimed' : 'noPositions';
+  if (exported) return 'walk';
   if (pointCount(route) === 1) return 'still';
+  // Some planners stamp every point with the moment of saving.
+  if (route[0]!.startedAt === route.at(-1)!.endedAt) return 'untimed';
   const stated =
     statedKind(activity ?? '') ?? statedKind(STRAVA_TITLE.exec(title ?? '')?.[1] ?? '');
   return stated ?? kindByPace(route);

@@ -103,6 +103,21 @@ test('files opened one after another share a preview, which keeps the fuller of 
   ]);
 });
 
+test('of several recordings of one outing the whole one is kept, with a title from any', async () => {
+  const walker = await createTestWalker();
+  const { offers } = await previewOf(walker, [
+    walkFile(1, { segments: [street(1, { lengthM: 70, afterS: -5 })] }),
+    file('watch.fit', fitBytes({ segments: [street(1)], bpm: 91 })),
+    walkFile(2, { segments: [street(2).reverse()] }),
+  ]);
+  expect(offers).toHaveLength(2);
+  await walker.features.fileImport.save(tickedAtFirst);
+  expect(await walker.features.walks.list()).toMatchObject([
+    { title: 'Day 1', avgHr: 91, distanceM: expect.closeTo(420, -1) },
+    { title: 'Day 2', distanceM: expect.closeTo(420, -1) },
+  ]);
+});
+
 test('Undo takes back one import, even after a relaunch, and it can be imported again', async () => {
   const walker = await createTestWalker();
   await importFiles(walker, [walkFile(1)]);

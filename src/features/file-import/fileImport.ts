@@ -101,7 +101,7 @@ export function createFileImport(deps: Deps) {
     const route = unpackRoute(await found.route());
     const samples = found.heartRate && unpackSeries(await found.heartRate());
     return walks.add(
-      { ...found.details, route, importId: record.id },
+      { ...found.details, title: found.title, route, importId: record.id },
       {
         revive: true,
         async alongside(tx, { id }) {

@@ -6,7 +6,7 @@ export const LIMITS = {
   fileBytes: 64 * GB,
   /** What one chosen file may unpack to, counting only the entries that are read. */
   unpackedBytes: 32 * GB,
-  /** What has to be held whole: a FIT file, Strava's list or a Fog of World tile. */
+  /** What has to be held whole: Strava's list or a Fog of World tile. */
   wholeBytes: 32 * MB,
   /** Real data packs to about a fortieth at best. This applies beyond `wholeBytes`. */
   packingRatio: 400,

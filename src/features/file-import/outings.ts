@@ -10,7 +10,10 @@ const LONGEST_BREAK_MS = 12 * HOUR_MS;
  */
 export function outingsOf(recording: Recording): Recording[] {
   const { route, exported, planned, heartRate } = recording;
-  if (exported || planned) return [recording];
+  const isBrief = route.every(({ startedAt, endedAt }) =>
+    [startedAt, endedAt].every((t) => Math.abs(t - route[0]!.startedAt) <= LONGEST_BREAK_MS),
+  );
+  if (exported || planned || isBrief) return [recording];
   const times = Float64Array.from(route.flatMap(({ fixes }) => fixes.map(({ t }) => t))).sort();
   const followsBreak = (t: number, index: number) =>
     index > 0 && t - times[index - 1]! > LONGEST_BREAK_MS;

@@ -11,10 +11,12 @@ import type { Files, FileSource } from '../../services/files';
 import { utcOffsetMin } from '../../time/localDate';
 import { packSeries, tidySeries } from '../heart-rate/series';
 import type { Towns } from '../towns/towns';
+import { spanOf } from '../walks/duplicates';
 import { stableWalkId } from '../walks/stableWalkId';
 import type { IncomingWalk, Walk } from '../walks/walk';
 import type { Refusal, WalkStore } from '../walks/walkStore';
 import { isOnFoot, kindOf, SKIP_REASONS, type OnFoot } from './activity';
+import { withoutCopies } from './copies';
 import type { Recording } from './formats/recording';
 import type { ImportStore } from './importStore';
 import { splitIntoParts } from './layerParts';
@@ -30,7 +32,10 @@ export interface PreviewDeps {
 
 export interface FoundWalk
   extends
-    Pick<Walk, 'id' | 'title' | 'startedAt' | 'utcOffsetMin' | 'distanceM' | 'thumbnail'>,
+    Pick<
+      Walk,
+      'id' | 'title' | 'startedAt' | 'endedAt' | 'utcOffsetMin' | 'distanceM' | 'thumbnail'
+    >,
     Pick<Recording, 'weather'> {
   /** `deleted` is a walk that the user had, and deleted. */
   kind: OnFoot | 'deleted';
@@ -94,36 +99,38 @@ function titleOf({ title, exported }: Recording): string | null {
 async function previewWalk(
   { towns, walks, store }: PreviewDeps,
   shelf: Shelf,
+  work: Work,
   { file, recording }: Extract<Find, { file: string }>,
 ): Promise<FoundWalk | Skipped> {
-  const kind = kindOf(recording);
+  const route = storedRoute(recording.route);
+  await work.checkpoint();
+  const kind = kindOf({ ...recording, route });
   if (!isOnFoot(kind)) return { file, reason: SKIP_REASONS[kind] };
   const { steps = 0, weather, exported } = recording;
-  const route = storedRoute(recording.route);
   const heartRate = tidySeries(recording.heartRate);
-  const start = route.find(({ fixes }) => fixes.length > 0)?.fixes[0];
-  if (!start) return { file, reason: REFUSALS['no-route'] };
-  const title = titleOf(recording);
+  const start = route.find(({ fixes }) => fixes.length > 0)!.fixes[0]!;
   const details: FoundWalk['details'] = {
     id: idOf(start),
     ...exported,
     source: 'imported',
-    title,
     steps: steps > 0 && steps < MAX_STEPS ? steps : 0,
   };
+  await work.checkpoint();
   const refusal = await walks.refusal({ ...details, route });
   // A deleted walk may since have come back as another recording, such as Health's.
   const obstacle =
     refusal === 'deleted' ? await walks.refusal({ ...details, route }, { revive: true }) : refusal;
   if (obstacle) return { file, reason: REFUSALS[obstacle] };
 
+  await work.checkpoint();
   const track = trackOf(route, details);
+  await work.checkpoint();
   return {
     kind: refusal && !(await store.wasUndone(details.id)) ? 'deleted' : kind,
     id: details.id,
     file,
-    title,
-    startedAt: start.t,
+    title: titleOf(recording),
+    ...spanOf(route),
     utcOffsetMin:
       details.utcOffsetMin ?? utcOffsetMin((await towns.at(start)).region.timeZone, start.t),
     distanceM: track.distanceM,
@@ -175,14 +182,6 @@ async function previewLayer(
   };
 }
 
-const startOf = (offer: Offer) => (offer.kind === 'layer' ? 0 : offer.startedAt);
-
-/** Of two copies of a walk, the longer wins, or if they differ little, the one that says more. */
-const worth = (offer: Offer) =>
-  offer.kind === 'layer'
-    ? 0
-    : offer.distanceM * (offer.heartRate ? 1.04 : 1) * (offer.title ? 1.02 : 1);
-
 /** Reads more files into a preview. It changes nothing that the user has. */
 export async function extendPreview(
   deps: PreviewDeps,
@@ -197,12 +196,10 @@ export async function extendPreview(
     files: deps.files,
     work,
     keep: (find) =>
-      'tile' in find ? previewTile(shelf, work, find) : previewWalk(deps, shelf, find),
+      'tile' in find ? previewTile(shelf, work, find) : previewWalk(deps, shelf, work, find),
   });
   const tiles = read.kept.filter((item) => 'tile' in item);
-  const items: (Offer | Skipped)[] = read.kept.filter(
-    (item): item is FoundWalk | Skipped => !('tile' in item),
-  );
+  const items = [...preview.offers, ...read.kept];
   for (const layer of new Set(tiles.map((tile) => tile.layer)))
     items.push(
       await previewLayer(
@@ -212,25 +209,22 @@ export async function extendPreview(
       ),
     );
 
-  const offers = new Map(preview.offers.map((offer) => [offer.id, offer]));
-  const skipped = [...preview.skipped, ...read.skipped];
-  for (const item of items) {
-    if ('reason' in item) {
-      skipped.push(item);
-      continue;
-    }
-    const copy = offers.get(item.id);
-    const [better, worse] = copy && worth(copy) >= worth(item) ? [copy, item] : [item, copy];
-    offers.set(item.id, better);
-    if (worse)
-      skipped.push({
-        file: worse.kind === 'layer' ? worse.name : worse.file,
-        reason: 'Found twice in these files.',
-      });
-  }
+  const offers = items.filter((item) => 'kind' in item);
+  const layers = new Map(
+    offers.filter((offer) => offer.kind === 'layer').map((layer) => [layer.id, layer]),
+  );
+  const { kept, copies } = await withoutCopies(
+    offers.filter((offer) => offer.kind !== 'layer'),
+    work.checkpoint,
+  );
   return {
     fileNames: [...preview.fileNames, ...chosen.map(({ name }) => name)],
-    offers: [...offers.values()].sort((a, b) => startOf(a) - startOf(b)),
-    skipped,
+    offers: [...layers.values(), ...kept],
+    skipped: [
+      ...preview.skipped,
+      ...read.skipped,
+      ...items.filter((item) => 'reason' in item),
+      ...copies.map(({ file }) => ({ file, reason: 'Found twice in these files.' })),
+    ],
   };
 }

@@ -6,7 +6,8 @@ import { localDate } from '../../time/localDate';
 import { BACKUP_MAGIC } from '../backup/backupFile';
 import { isOnFoot, SKIP_REASONS, statedKind } from './activity';
 import { chunksOf, peek, watched, whole, type Chunks } from './formats/chunks';
-import { readFit } from './formats/fit';
+import { fitFormat } from './formats/fit';
+import { readFitMessages } from './formats/fitMessages';
 import { readTile, tileNumber } from './formats/fogOfWorld';
 import { gpxFormat, readGpx } from './formats/gpx';
 import { createHealthExport, type HealthExport } from './formats/healthExport';
@@ -61,7 +62,7 @@ const PROGRESS_STEPS = 500;
 const GZIP = '\x1f\x8b';
 /** In any encoding. A failed download is often a sign-in page under the track's name. */
 const XML_START = /^[^!-~]*(<(?!!doctype html)|$)/i;
-const WORTH_READING = /\.(gpx|tcx|fit|xml|zip|fwss)(\.gz|\.txt)?$/i;
+const WORTH_READING = /\.(gpx|tcx|fit|xml|zip|fwss)(\.gz|\.txt)?$|\/[^./]+\.gz$/i;
 const MAC_JUNK = /(^|\/)(__MACOSX\/|\._)/;
 const NOT_OURS = 'This is not a GPX, TCX or FIT file, or an export that holds them.';
 
@@ -103,6 +104,7 @@ export async function scan<Kept>(
 
   async function attempt(file: string, read: () => Promise<void>) {
     const before = kept.length;
+    await work.checkpoint();
     try {
       await read();
     } catch (error) {
@@ -138,7 +140,7 @@ export async function scan<Kept>(
     }
   }
 
-  async function readDocument({ path }: Entry, chunks: Chunks, bundle: Bundle) {
+  async function readTracks({ path }: Entry, head: string, content: Chunks, bundle: Bundle) {
     const waiting: Recording[] = [];
     let tracks = 0;
     let health: HealthExport | undefined;
@@ -152,7 +154,12 @@ export async function scan<Kept>(
       if (root === 'HealthData') return (health = createHealthExport()).format;
       throw new Unreadable(NOT_OURS);
     };
-    await readXml(chunks, formatFor, () => keepRecordings(path, waiting.splice(0), bundle));
+    const keepWaiting = () => keepRecordings(path, waiting.splice(0), bundle);
+    const chunks = watched(content, keepWaiting);
+    if (head.startsWith('.FIT', 8)) await readFitMessages(chunks, fitFormat(found));
+    else if (XML_START.test(head)) await readXml(chunks, formatFor);
+    else throw new Unreadable(NOT_OURS);
+    await keepWaiting();
     if (health) await readWorkouts(path, health, bundle);
     else if (tracks === 0) throw new Unreadable('It has no track: no positions were recorded.');
   }
@@ -161,7 +168,8 @@ export async function scan<Kept>(
     const listed = strava.get(fileKey(file));
     for (const recording of recordings.flatMap(outingsOf)) {
       recording.title = listed?.title ?? recording.title;
-      recording.activity = listed?.activity ?? recording.activity;
+      // The list is in the account's language. A word unknown here must not hide the file's own.
+      if (listed?.activity && statedKind(listed.activity)) recording.activity = listed.activity;
       kept.push(await keep({ file, recording }));
       await work.checkpoint();
     }
@@ -222,8 +230,6 @@ export async function scan<Kept>(
       throw new Unreadable('This is a backup. In Settings, choose “Restore from a backup”.');
     if (isZip && plain) await readArchive(entry, packed, bundle.depth);
     else if (isZip) await readNestedArchive(entry, chunks, bundle.depth);
-    else if (head.startsWith('.FIT', 8))
-      await keepRecordings(path, await readFit(await whole(chunks)), bundle);
     else if (tile !== null)
       kept.push(
         await keep({
@@ -232,10 +238,12 @@ export async function scan<Kept>(
           masks: await readTile(tile, chunks, work.checkpoint),
         }),
       );
-    else if (isStravaList(entry))
-      bundle.strava = new Map([...bundle.strava, ...readStravaList(await whole(chunks))]);
-    else if (XML_START.test(head)) await readDocument(entry, chunks, bundle);
-    else throw new Unreadable(NOT_OURS);
+    else if (!isStravaList(entry)) await readTracks(entry, head, chunks, bundle);
+    else if (bundle.byKey.size === 1)
+      throw new Unreadable('This is only Strava’s list of activities. Choose the whole zip.');
+    else
+      for (const [key, listed] of await readStravaList(await whole(chunks), work.checkpoint))
+        bundle.strava.set(key, listed);
   }
 
   async function readBundle(

@@ -1,63 +1,102 @@
-import FitParser from 'fit-file-parser';
-import { buildRecording, pausesBetween, type Point, type Recording } from './recording';
-import { damaged, truncated } from './unreadable';
+import { getFitSportName } from 'fit-file-parser/profile';
+import { LIMITS } from '../limits';
+import { TIMESTAMP, type FitFormat } from './fitMessages';
+import {
+  buildRecording,
+  pausesBetween,
+  tooManyPoints,
+  type Point,
+  type Recording,
+  type TimerEvent,
+} from './recording';
+import { damaged } from './unreadable';
 
-type Fit = Awaited<ReturnType<FitParser['parseAsync']>>;
+// Numbers from the FIT profile: each message's own, those of its fields, and some of their values.
+const FILE_ID = { message: 0, type: 0, course: 6 };
+const SPORT = { message: 12, sport: 0, subSport: 1, virtual: 58 };
+const SESSION = { message: 18, startTime: 2, sport: 5, subSport: 6, cycles: 10 };
+const RECORD = { message: 20, lat: 0, lon: 1, altitude: 2, bpm: 3, accuracy: 31, longAltitude: 78 };
+const EVENT = { message: 21, event: 0, type: 1, timer: 0, start: 0, stops: [1, 4, 8, 9] };
 
 const MOST_SESSIONS = 200;
-/** Earlier values count the seconds since the device was switched on. */
-const EARLIEST_TIME = Date.UTC(1989, 11, 31) + 0x10000000 * 1000;
+const EPOCH = Date.UTC(1989, 11, 31);
+/** Smaller values count the seconds since the device was switched on. */
+const EARLIEST_TIMESTAMP = 0x10000000;
+const DEGREES_PER_UNIT = 180 / 2 ** 31;
 
-// The library's types say text where it gives dates, and a device may give any field any type.
-const timeOf = (value: unknown) =>
-  value instanceof Date && value.getTime() >= EARLIEST_TIME ? value.getTime() : NaN;
-const numberOf = (value: unknown) => (typeof value === 'number' ? value : NaN);
+interface Contents {
+  points: Point[];
+  timer: TimerEvent[];
+  sessions: { startedAt: number; activity: string | null; cycles: number }[];
+  activity?: string | null;
+  planned?: boolean;
+}
 
-function recordingsIn({ records = [], sessions = [], events = [], sports, file_ids }: Fit) {
-  const points = records.map((record): Point => ({
-    t: timeOf(record.timestamp),
-    lat: numberOf(record.position_lat),
-    lon: numberOf(record.position_long),
-    accuracyM: numberOf(record.gps_accuracy),
-    altitudeM: numberOf(record.enhanced_altitude ?? record.altitude),
-    bpm: numberOf(record.heart_rate),
-  }));
-  const pauses = pausesBetween(
-    events
-      .filter(({ event, event_type }) => event === 'timer' && /^st(art|op)/.test(`${event_type}`))
-      .map((event) => ({ t: timeOf(event.timestamp), running: event.event_type === 'start' })),
-  );
+const timeOf = (seconds: number) => (seconds >= EARLIEST_TIMESTAMP ? EPOCH + seconds * 1000 : NaN);
+const activityOf = (sport: number, subSport: number) =>
+  subSport === SPORT.virtual ? 'virtual' : getFitSportName(sport);
 
-  if (sessions.length > MOST_SESSIONS)
-    throw damaged('it lists more sessions than any watch writes');
+function recordingsIn({ points, timer, sessions, activity = null, planned = false }: Contents) {
+  const pauses = pausesBetween(timer);
   // A watch whose battery ran out wrote no session; a triathlon has one for each sport.
-  return (sessions.length > 0 ? sessions : [undefined]).map((session, index): Recording => {
-    const from = index === 0 ? -Infinity : timeOf(session?.start_time);
-    const until = timeOf(sessions[index + 1]?.start_time) || Infinity;
-    const activity = String(session?.sport ?? sports?.[0]?.sport ?? '') || null;
-    const strides = numberOf(session?.total_cycles);
+  if (sessions.length === 0) sessions.push({ startedAt: NaN, activity, cycles: NaN });
+  return sessions.map((session, index): Recording => {
+    const from = index === 0 ? -Infinity : session.startedAt;
+    const until = sessions[index + 1]?.startedAt || Infinity;
     const built = buildRecording();
     built.addAround(
       pauses,
       sessions.length > 1 ? points.filter(({ t }) => t >= from && t < until) : points,
     );
+    const countsStrides = /^(walk|hik|runn)ing$/.test(session.activity ?? '');
     return {
       ...built.recording,
-      activity,
-      planned: file_ids?.[0]?.type === 'course',
-      steps: /^(walk|hik|runn)ing$/.test(`${activity}`) && strides > 0 ? strides * 2 : undefined,
+      activity: session.activity ?? activity,
+      planned,
+      steps: countsStrides && session.cycles > 0 ? session.cycles * 2 : undefined,
     };
   });
 }
 
-export async function readFit(bytes: Uint8Array): Promise<Recording[]> {
-  const chain = await new FitParser({ force: false })
-    .parseFilesAsync(bytes.slice().buffer)
-    .catch(({ message }: Error) => {
-      if (/exceeds input|CRC missing|to small/.test(message)) throw truncated();
-      throw damaged(/CRC/.test(message) ? 'its checksum is wrong' : 'it is not valid FIT');
-    });
-  const recordings = chain.flatMap(recordingsIn);
-  // A chest strap's data is chained on as further files with no route of their own.
-  return recordings.filter(({ route }, index) => index === 0 || route.length > 0);
+export function fitFormat(found: (recording: Recording) => void): FitFormat {
+  let file: Contents = { points: [], timer: [], sessions: [] };
+  let chained = false;
+  return {
+    message(type, field) {
+      if (type === RECORD.message) {
+        file.points.push({
+          t: timeOf(field(TIMESTAMP)),
+          lat: field(RECORD.lat) * DEGREES_PER_UNIT,
+          lon: field(RECORD.lon) * DEGREES_PER_UNIT,
+          accuracyM: field(RECORD.accuracy),
+          altitudeM: (field(RECORD.longAltitude) || field(RECORD.altitude)) / 5 - 500,
+          bpm: field(RECORD.bpm),
+        });
+      } else if (type === EVENT.message && field(EVENT.event) === EVENT.timer) {
+        const running = field(EVENT.type) === EVENT.start;
+        if (running || EVENT.stops.includes(field(EVENT.type)))
+          file.timer.push({ t: timeOf(field(TIMESTAMP)), running });
+      } else if (type === SESSION.message) {
+        if (file.sessions.length === MOST_SESSIONS)
+          throw damaged('it lists more sessions than any watch writes');
+        file.sessions.push({
+          startedAt: timeOf(field(SESSION.startTime)),
+          activity: activityOf(field(SESSION.sport), field(SESSION.subSport)),
+          cycles: field(SESSION.cycles),
+        });
+      } else if (type === SPORT.message)
+        file.activity ??= activityOf(field(SPORT.sport), field(SPORT.subSport));
+      else if (type === FILE_ID.message) file.planned = field(FILE_ID.type) === FILE_ID.course;
+      if (Math.max(file.points.length, file.timer.length) > LIMITS.pointsInWalk)
+        throw tooManyPoints();
+    },
+
+    end() {
+      // A chest strap's data is chained on as further files with no route of their own.
+      for (const recording of recordingsIn(file))
+        if (!chained || recording.route.length > 0) found(recording);
+      file = { points: [], timer: [], sessions: [] };
+      chained = true;
+    },
+  };
 }

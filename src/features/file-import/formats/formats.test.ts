@@ -22,6 +22,7 @@ import { storedRoute } from '../../../geo/packedRoute';
 import { LIMITS } from '../limits';
 import { joined } from './chunks';
 import { readGpx } from './gpx';
+import { readStravaList } from './stravaList';
 import { readTime } from './values';
 
 const track = { segments: withPause(), name: 'Über die Brücke 🌉', bpm: 97 };
@@ -85,6 +86,11 @@ describe('one walk', () => {
         '<trk>',
         '<wpt lat="1" lon="2"><name>Café</name><time>soon</time></wpt><trk><link><type>text/html</type></link>',
       ),
+      'a point at 0°, 0°': gpx.replace(
+        '<trkseg>',
+        '<trkseg><trkpt lat="0" lon="0.0"><time>2026-06-09T07:00:00Z</time></trkpt>',
+      ),
+      'a name where GPX 1.0 has it': gpx.replace(/<trk>(<name>.*<\/name>)/, '$1<trk>'),
       'padding at the end': `${gpx}\0\0\0\x1a`,
     }),
   )('is unchanged by %s', async (_, text) => {
@@ -116,6 +122,8 @@ test.each([
   ['2025-12-24T下午4:00:01Z', '2025-12-24T16:00:01.000Z'],
   ['2025-12-25T上午12:58:51Z', '2025-12-25T00:58:51.000Z'],
   ['2025-12-25T12:58:51\u202fPMZ', '2025-12-25T12:58:51.000Z'],
+  ['2025-06-01 오후 6:35:00 +0900', '2025-06-01T09:35:00.000Z'],
+  ['2025-06-01 6.35.00 p. m. +0200', '2025-06-01T16:35:00.000Z'],
 ])('the time %s is %s', (text, expected) => {
   expect(new Date(readTime(text)).toISOString()).toBe(expected);
 });
@@ -147,6 +155,10 @@ describe('a file that cannot be used says why', () => {
     }
   });
 
+  test('a bare ampersand, which is no truncation', async () => {
+    expect(await reasonFor(gpx.replace('Über', 'Fish & chips'))).toMatch('Line 3 has a bare “&”');
+  });
+
   test('something else altogether', async () => {
     expect(await reasonFor('')).toMatch('empty');
     expect(await reasonFor('<!doctype html><html><body>Sign in</body></html>')).toMatch(
@@ -155,13 +167,21 @@ describe('a file that cannot be used says why', () => {
     expect(await reasonFor('<kml/>')).toMatch('not a GPX');
     expect(await reasonFor('{"type":"Feature"}')).toMatch('not a GPX');
     expect(await reasonFor(zipBytes({ 'notes.txt': 'hello' }), 'a.zip')).toMatch('holds no GPX');
+    expect(await reasonFor('Activity ID,Filename', 'activities.csv')).toMatch('whole zip');
     expect(await reasonFor('WALKBACKUP\x01', 'Walks.walkbackup')).toMatch('Restore');
   });
 
-  test('a changed digit inside a zip', async () => {
+  test('a changed digit inside a zip, or in any member of a gzip', async () => {
     const zip = Buffer.from(zipBytes({ 'walk.gpx': gpx }, { level: 0 }));
     zip[zip.indexOf('lat="5') + 5]++;
     expect(await reasonFor(zip, 'a.zip')).toMatch('checksum');
+
+    const members = gpx.match(/[^]{1,5000}/g).map((text) => gzipSync(strToU8(text), { level: 0 }));
+    for (const find of ['indexOf', 'lastIndexOf']) {
+      const gzip = Buffer.concat(members);
+      gzip[gzip[find]('lat="5') + 5]++;
+      expect(await reasonFor(gzip)).toMatch('checksum');
+    }
   });
 
   test('each limit', async () => {
@@ -244,12 +264,22 @@ describe('a zip', () => {
     ]);
   });
 
-  test('from Strava falls back on the activity’s own file for a column that its list lacks', async () => {
-    const list = 'Activity ID,Activity Date,Activity Type,Filename\n7,,Hike,activities/7.gpx';
-    const zip = zipBytes({ 'activities/7.gpx': gpx, 'activities.csv': list });
+  test.each([
+    ['a column that its list lacks', 'Activity ID,Filename\n7,activities/7.gpx'],
+    ['a type in an unknown language', 'ID,日,名,種,ファイル\n7,,,水泳,activities/7.gpx'],
+  ])('from Strava falls back on the activity’s own file for %s', async (_, list) => {
+    const swim = gpxText({ ...track, type: 'swimming' });
+    const zip = zipBytes({ 'activities/7.gpx': swim, 'activities.csv': list });
     expect((await read([file('strava.zip', zip)])).recordings).toMatchObject([
-      { title: track.name, activity: 'Hike' },
+      { title: track.name, activity: 'swimming' },
     ]);
+  });
+
+  test('from Strava may list years of activities', async () => {
+    const names = Array.from({ length: 999 }, (_, id) => `Day ${id},\nlate`);
+    const rows = names.map((name, id) => `${id},,"${name}",Walk,activities/${id}.gpx\r\n`);
+    const list = await readStravaList(strToU8(`a,b,c,d,e\r\n${rows.join('')}`), async () => {});
+    expect([...list.values()].map(({ title }) => title)).toEqual(names);
   });
 
   test('from Apple Health joins each workout to its routes, pauses, pulse and weather', async () => {
@@ -259,7 +289,9 @@ describe('a zip', () => {
       <MetadataEntry key="HKWeatherTemperature" value="50 degF"/><MetadataEntry key="HKWeatherCondition" value="23"/>
       <WorkoutStatistics type="HKQuantityTypeIdentifierStepCount" startDate="" startDate="" sum="1100"/>`;
     const zip = zipBytes({
-      'export/workout-routes/a.gpx': gpxText({ segments: [before.slice(0, 9)] }),
+      ['export/workout-routes/오후.gpx'.normalize('NFD')]: gpxText({
+        segments: [before.slice(0, 9)],
+      }),
       'export/workout-routes/b.gpx': gpxText({ segments: [[...before.slice(9), ...after]] }),
       'export/workout-routes/c.gpx': gpxText({ segments: [street(2)] }),
       'export/export_cda.xml': '<?xml version="1.0"?><ClinicalDocument/>',
@@ -268,7 +300,7 @@ describe('a zip', () => {
         healthRecord('HeartRate', span.endedAt, 110),
         healthRecord('HeartRate', span.startedAt - 1000, 60),
         healthRecord('StepCount', span.startedAt, 12),
-        healthWorkout('Hiking', span, ['b.gpx', 'a.gpx'], details),
+        healthWorkout('Hiking', span, ['b.gpx', '오후.gpx'], details),
         healthWorkout('Cycling', span, ['c.gpx']),
         healthWorkout('Yoga', span, []),
         healthWorkout('Walking', span, ['lost.gpx']),

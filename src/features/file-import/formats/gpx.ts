@@ -58,7 +58,8 @@ export function gpxFormat(found: (recording: Recording) => void): XmlFormat {
       const { recording } = track;
       const ofTrack = parent === 'trk' || parent === 'rte';
       if (name === 'name' && ofTrack) recording.title = text.trim() || null;
-      else if (name === 'name' && parent === 'metadata') fileTitle = text.trim() || null;
+      else if (name === 'name' && (parent === 'metadata' || parent === 'gpx'))
+        fileTitle = text.trim() || null;
       else if (name === 'type' && ofTrack) recording.activity = text.trim() || null;
       // OsmAnd states the activity once, among the file's metadata.
       else if (name === 'activity') fileActivity = text.trim() || null;
@@ -82,6 +83,6 @@ export async function readGpx(chunks: Chunks): Promise<Recording[]> {
     if (root !== 'gpx') throw new Unreadable('This is not a GPX file.');
     return gpxFormat((recording) => recordings.push(recording));
   };
-  await readXml(chunks, formatFor, async () => undefined);
+  await readXml(chunks, formatFor);
   return recordings;
 }

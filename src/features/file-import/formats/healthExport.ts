@@ -2,6 +2,7 @@ import type { TimeRange } from '../../../geo/route';
 import { healthWeather } from '../../../services/healthWeather';
 import type { WeatherReading } from '../../../services/weatherProvider';
 import { formatCount } from '../../../text/format';
+import { DAY_MS } from '../../../time/localDate';
 import type { HeartRateSample } from '../../heart-rate/heartRate';
 import { LIMITS } from '../limits';
 import {
@@ -10,65 +11,58 @@ import {
   pausesBetween,
   tooManyTracks,
   type Recording,
+  type TimerEvent,
 } from './recording';
 import { Unreadable } from './unreadable';
 import { readNumber, readTime } from './values';
 import type { XmlFormat } from './xml';
 
-export interface ExportedWorkout extends TimeRange {
+interface ExportedWorkout extends TimeRange {
   activity: string;
   /** The GPX files that hold its route, in pieces. */
   routePaths: string[];
-  timer: { t: number; running: boolean }[];
+  timer: TimerEvent[];
   metadata: Map<string, string>;
   steps?: number;
 }
 
 const BPM_VALUES = 256;
+const LONGEST_WORKOUT_DAYS = 7;
 
 // Most of an export. A pattern passes over it far faster than an interpreted parser can.
 const OTHER_RECORD = /<Record type="(?!HKQuantityTypeIdentifierHeartRate")[^<>\n]*"(?=\/?>)/g;
 const PROVENANCE = / (?:sourceName|sourceVersion|device|unit|creationDate)="[^"]*"/g;
 
-/** Years of samples come before the workouts they belong to, so each is kept as a single number. */
+/**
+ * Years of samples come before the workouts they belong to, so each is filed under its day as one
+ * small integer: its second in that day, and its value.
+ */
 function createHeartRateLog() {
-  let samples = new Float64Array(1024);
+  const days = new Map<number, number[]>();
   let count = 0;
-  let sorted: Float64Array | undefined;
   return {
     add(t: number, bpm: number) {
       if (!(t > 0 && isHeartRate(bpm))) return;
-      if (count === LIMITS.heartRatesInExport)
+      if (++count > LIMITS.heartRatesInExport)
         throw new Unreadable(
-          `The export has more than the limit of ${formatCount(count)} heart-rate samples.`,
+          `The export has more than the limit of ${formatCount(LIMITS.heartRatesInExport)} heart-rate samples.`,
         );
-      if (count === samples.length) {
-        const full = samples;
-        samples = new Float64Array(2 * count);
-        samples.set(full);
-      }
-      samples[count++] = t * BPM_VALUES + Math.round(bpm);
+      const day = Math.floor(t / DAY_MS);
+      if (!days.has(day)) days.set(day, []);
+      days.get(day)!.push(Math.floor((t % DAY_MS) / 1000) * BPM_VALUES + Math.round(bpm));
     },
     during({ startedAt, endedAt }: TimeRange): HeartRateSample[] {
-      const all = (sorted ??= samples.subarray(0, count).sort());
-      const countBefore = (t: number) => {
-        let [low, high] = [0, count];
-        while (low < high) {
-          const middle = (low + high) >>> 1;
-          if (all[middle]! < t * BPM_VALUES) low = middle + 1;
-          else high = middle;
-        }
-        return low;
-      };
-      return Array.from(
-        all
-          .subarray(countBefore(startedAt), countBefore(endedAt + 1))
-          .subarray(0, LIMITS.pointsInWalk),
-        (sample) => ({
-          t: Math.floor(sample / BPM_VALUES),
-          bpm: sample % BPM_VALUES,
-        }),
-      );
+      const first = Math.floor(startedAt / DAY_MS);
+      const length = Math.min(Math.floor(endedAt / DAY_MS) - first + 1, LONGEST_WORKOUT_DAYS);
+      return Array.from({ length }, (_, index) => first + index)
+        .flatMap((day) =>
+          (days.get(day) ?? []).slice(0, LIMITS.pointsInWalk).map((sample) => ({
+            t: day * DAY_MS + Math.floor(sample / BPM_VALUES) * 1000,
+            bpm: sample % BPM_VALUES,
+          })),
+        )
+        .filter(({ t }) => t >= startedAt && t <= endedAt)
+        .sort((a, b) => a.t - b.t);
     },
   };
 }

@@ -19,11 +19,16 @@ export function checkPacking(packedBytes: number, unpackedBytes: number) {
     );
 }
 
-export function inflated(packed: Chunks, inflater: Pick<Inflate, 'push' | 'ondata'>): Chunks {
+export function inflated(
+  packed: Chunks,
+  inflater: Pick<Inflate, 'push' | 'ondata'>,
+  see?: (chunk: Uint8Array) => void,
+): Chunks {
   const next = sliced(packed, PACKED_STEP_BYTES);
   const ready: Uint8Array[] = [];
   let [packedBytes, unpackedBytes, ended] = [0, 0, false];
   inflater.ondata = (chunk) => {
+    see?.(chunk);
     unpackedBytes += chunk.length;
     if (chunk.length > 0) ready.push(chunk);
   };
@@ -35,6 +40,7 @@ export function inflated(packed: Chunks, inflater: Pick<Inflate, 'push' | 'ondat
       try {
         inflater.push(chunk, ended);
       } catch (error) {
+        if (error instanceof Unreadable) throw error;
         throw ended || (error as FlateError).code === FlateErrorCode.UnexpectedEOF
           ? truncated()
           : damaged('it can’t be unpacked');
@@ -45,29 +51,39 @@ export function inflated(packed: Chunks, inflater: Pick<Inflate, 'push' | 'ondat
   }, CHUNK_BYTES);
 }
 
+const wrongSum = () => new Unreadable('The file is damaged or truncated: its checksum is wrong.');
+
 /** fflate checks no sums, and one flipped bit can move a street's worth of points. */
-export function checksummed(next: Chunks, isRight: (crc: number) => boolean): Chunks {
+export function checksummed(next: Chunks, statedCrc: number): Chunks {
   let crc = 0;
   return async () => {
     const chunk = await next();
     if (chunk) crc = crc32(chunk, crc);
-    else if (!isRight(crc))
-      throw new Unreadable('The file is damaged or truncated: its checksum is wrong.');
+    else if (crc !== statedCrc) throw wrongSum();
     return chunk;
   };
 }
 
+/** A gzip file is one or more members, each of which ends in a trailer with its own sum. */
 export function gunzipped(packed: Chunks): Chunks {
-  const gunzip = new Gunzip();
-  let trailer: Uint8Array = new Uint8Array(GZIP_TRAILER_BYTES);
-  const keepTrailer = (chunk: Uint8Array) => {
-    trailer = joined([trailer, chunk.subarray(-GZIP_TRAILER_BYTES)]).subarray(-GZIP_TRAILER_BYTES);
+  let recent: Uint8Array = new Uint8Array(GZIP_TRAILER_BYTES);
+  let [packedBytes, crc] = [0, 0];
+  function checkMember(endsAt: number) {
+    const trailer = recent.length - (packedBytes - endsAt) - GZIP_TRAILER_BYTES;
+    if (trailer < 0 || viewOf(recent).getInt32(trailer, true) !== crc) throw wrongSum();
+    crc = 0;
+  }
+  const remembered = watched(sliced(packed, PACKED_STEP_BYTES), (chunk) => {
+    recent = joined([recent.subarray(-PACKED_STEP_BYTES), chunk]);
+    packedBytes += chunk.length;
+  });
+  const gunzip = Object.assign(new Gunzip(), { onmember: checkMember });
+  const next = inflated(remembered, gunzip, (chunk) => (crc = crc32(chunk, crc)));
+  let ended = false;
+  return async () => {
+    const chunk = await next();
+    if (!chunk && !ended) checkMember(packedBytes);
+    ended = !chunk;
+    return chunk;
   };
-  // The last sum of a file in several members covers only the last of them.
-  let severalMembers = false;
-  gunzip.onmember = () => void (severalMembers = true);
-  return checksummed(
-    inflated(watched(packed, keepTrailer), gunzip),
-    (crc) => severalMembers || crc === viewOf(trailer).getInt32(0, true),
-  );
 }

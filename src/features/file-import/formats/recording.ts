@@ -52,8 +52,13 @@ export const isHeartRate = (bpm: number) => bpm >= 1 && bpm <= MAX_BPM;
 
 export const pointCount = (route: Route) => route.reduce((sum, { fixes }) => sum + fixes.length, 0);
 
+export interface TimerEvent {
+  t: number;
+  running: boolean;
+}
+
 /** From a timer's starts and stops. A stop that no start follows is the end, not a pause. */
-export function pausesBetween(events: readonly { t: number; running: boolean }[]): TimeRange[] {
+export function pausesBetween(events: readonly TimerEvent[]): TimeRange[] {
   const pauses: TimeRange[] = [];
   let stoppedAt: number | null = null;
   for (const { t, running } of events.filter(({ t }) => t > 0).sort((a, b) => a.t - b.t)) {
@@ -68,6 +73,12 @@ export const tooManyPoints = () =>
 
 export const tooManyTracks = () =>
   new Unreadable(`The file has more than the limit of ${formatCount(LIMITS.tracksInFile)} tracks.`);
+
+/** Devices write 0°, 0° while they have no position. A track that really lies there is left alone. */
+function withoutZeros(fixes: Fix[]): Fix[] {
+  const placed = fixes.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
+  return placed[0] && Math.hypot(placed[0].lat, placed[0].lon) < 1 ? fixes : placed;
+}
 
 /** Every format's points go through here, so that all of them mean the same. */
 export function buildRecording() {
@@ -106,6 +117,7 @@ export function buildRecording() {
 
   /** What is added next follows a pause. `span` is for a file that states the segment's times. */
   function endSegment(span?: TimeRange) {
+    fixes = withoutZeros(fixes);
     if (fixes.length === 0 && !span) return;
     let [startedAt, endedAt] = [Infinity, -Infinity];
     for (const { t } of fixes) {

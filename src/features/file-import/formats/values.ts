@@ -9,7 +9,7 @@ export class BadValue extends Error {
 
 // An iPhone set to a 12-hour clock slips its word for a.m. or p.m. into careless apps' times.
 const TIME =
-  /^(\d{4})-(\d\d)-(\d\d)[T ](上午|下午|午前|午後)?(\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s?([ap]\.?m\.?)?\s?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+  /^(\d{4})-(\d\d)-(\d\d)[T ](上午|下午|午前|午後|오전|오후)?\s?(\d\d?)[:.](\d\d)(?:[:.](\d\d(?:[.,]\d+)?))?\s?([ap]\.?\s?m\.?)?\s?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 /** Epoch milliseconds, or NaN for no text. A time with no zone is UTC, as GPX prescribes. */
 export function readTime(text = ''): number {
@@ -34,7 +34,7 @@ export function readTime(text = ''): number {
     zoneMinute,
   ] = TIME.exec(text.trim()) ?? [];
   const half = before ?? after;
-  const hours = half ? (Number(hour) % 12) + (/^p|下|後/i.test(half) ? 12 : 0) : Number(hour);
+  const hours = half ? (Number(hour) % 12) + (/^p|下|後|후/i.test(half) ? 12 : 0) : Number(hour);
   const east = (sign === '-' ? -1 : 1) * (Number(zoneHour ?? 0) * 60 + Number(zoneMinute ?? 0));
   const midnight = Date.parse(`${year}-${month}-${day}T00:00:00Z`);
   const seconds = Number(second.replace(',', '.'));

@@ -98,7 +98,7 @@ function toEntry(zip: FileSource, name: string, header: DataView, extra: DataVie
       throw new Unreadable('The zip uses an unusual kind of compression. Unpack it first.');
     checkPacking(size, unpackedBytes);
     const chunks = method === STORED ? packed : inflated(packed, new Inflate());
-    return checksummed(chunks, (crc) => crc === statedCrc);
+    return checksummed(chunks, statedCrc);
   }
 
   return { packed: { name, size, read }, unpack };
