@@ -44,7 +44,7 @@ export function createFeatures(services: Services) {
   const changes = createSignal<string>();
   const ledger = createLedger(services.clock);
   const background = createBackground();
-  const eraser = createEraser({ ...services, db, changes });
+  const eraser = createEraser({ ...services, db, changes, background });
   const queryClient = createQueryClient({ ...services, changes });
   const settings = createSettings({ ...services, db, ledger, eraser });
   const base = { ...services, db, changes, ledger, background, eraser, queryClient, settings };
