@@ -6,8 +6,11 @@ import type { Session } from './session';
 
 const MARK = 'activeWalk';
 
+export type SaveHook = (tx: Transaction) => Promise<void>;
+
 /** The active walk on disk. What the disk refuses stays in memory, and goes with the next save. */
 export function createJournal(db: Database) {
+  const hooks: SaveHook[] = [];
   let unsavedFixes: Fix[] = [];
   let unsavedSession: Session | null = null;
 
@@ -23,11 +26,13 @@ export function createJournal(db: Database) {
       unsavedFixes.map((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
       (values) => `INSERT OR IGNORE INTO activeFixes (t, lat, lon, accuracyM, altitudeM) ${values}`,
     );
+    for (const hook of hooks) await hook(tx);
     tx.afterCommit(dropUnsaved);
   }
 
   return {
     dropUnsaved,
+    onSave: (hook: SaveHook) => void hooks.push(hook),
     session: () => readMark<Session>(db, MARK),
     /** Unlike a later change, a start that the disk refuses is no start. */
     begin: (session: Session) => writeMark(db, MARK, session),

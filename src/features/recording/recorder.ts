@@ -14,7 +14,7 @@ import type { Eraser } from '../settings/eraser';
 import type { Walk, WalkSource } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
 import type { ActiveWalk } from './activeWalk';
-import { createJournal } from './journal';
+import { createJournal, type SaveHook } from './journal';
 import { createProgress, type Progress } from './progress';
 import { afterKill, lastPressAt, paused, resumed, routeOf, type Session } from './session';
 
@@ -40,6 +40,8 @@ export interface Recorder {
   active: Live<ActiveWalk | null>;
   /** Stored fixes that the filter trusts as the walker's position on foot, while recording. */
   moved: Signal<{ walkId: string; fixes: readonly Fix[] }>;
+  /** Runs inside the transaction that stores each batch, since a batch may cost only one. */
+  onSave(hook: SaveHook): void;
   /** Does nothing during a walk. Rejects if GPS won't start, unless the watch is recording too. */
   start(options?: { id?: string; source?: WalkSource; at?: number }): Promise<void>;
   pause(at?: number): Promise<void>;
@@ -224,6 +226,7 @@ export function createRecorder(deps: Deps): Recorder {
     ready,
     active,
     moved,
+    onSave: journal.onSave,
     start: ({ id = system.randomUuid(), source = 'app', at = now() } = {}) =>
       inTurn(async () => {
         // A stored walk that couldn't be read back must not be written over.
