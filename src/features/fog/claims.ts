@@ -18,6 +18,10 @@ export interface Claimant {
 /** A place in the order of walks, told by which owners come before it. */
 export type IsEarlier = (owner: number, startedAt: number) => boolean;
 
+export interface PlacedClaimant extends Claimant {
+  isEarlier: IsEarlier;
+}
+
 export const NO_CLAIMS: Claims = new Int32Array(0);
 
 const ROWS = 3;
@@ -80,7 +84,7 @@ export function findLaterOwners(
 /** Puts a claim to `patches`, which may be none, in its place. Those after it lose `taken`. */
 export function withClaim(
   claims: Claims,
-  { owner, startedAt, isEarlier }: Claimant & { isEarlier: IsEarlier },
+  { owner, startedAt, isEarlier }: PlacedClaimant,
   patches: Mask,
   taken: Mask,
 ): Claims {

@@ -1,13 +1,13 @@
 import { first } from '../../db/database';
 import { CELLS_ACROSS } from '../../geo/cell';
 import { wrapLon, type Bounds, type LatLon } from '../../geo/coordinates';
-import { lonToX, xToLon, yToLat } from '../../geo/mercator';
+import { xToLon, yToLat } from '../../geo/mercator';
 import type { Sql } from '../../services/sql';
 import type { Region, Towns } from '../towns/towns';
 
 interface Deps {
   db: Sql;
-  towns: Pick<Towns, 'at' | 'get'>;
+  towns: Pick<Towns, 'at'>;
 }
 
 export interface ExploredTown {
@@ -34,26 +34,18 @@ const TALLY = 'total(inTown) AS cellsInTown, total(clearedM2) AS clearedM2';
 const percentOf = (region: Region, cells: number) =>
   Math.min(100, Math.round((cells / region.cellCount) * 1000) / 10);
 
-export function createExplored({ db, towns }: Deps): Explored {
-  async function clearedBounds(region: Region): Promise<Bounds> {
-    // Columns are counted from the far side of the world, so that a town on ±180° stays whole.
-    const origin = Math.floor((lonToX(region.centerLon) - 1.5) * CELLS_ACROSS);
-    const box = (await first<Bounds>(
-      db,
-      `SELECT min(x) AS west, max(x) + 1 AS east, min(y) AS north, max(y) + 1 AS south
-       FROM (SELECT (cell - ?) % ${CELLS_ACROSS} AS x, cell / ${CELLS_ACROSS} AS y
-             FROM cells WHERE regionKey = ?)`,
-      [origin, region.key],
-    ))!;
-    const lonOf = (x: number) => wrapLon(xToLon((x + origin) / CELLS_ACROSS));
-    return {
-      south: yToLat(box.south / CELLS_ACROSS),
-      west: lonOf(box.west),
-      north: yToLat(box.north / CELLS_ACROSS),
-      east: lonOf(box.east),
-    };
-  }
+/** A box of cells, whose columns may run on past ±180°. */
+function boundsOfCells(box: Bounds): Bounds {
+  const lonOf = (x: number) => wrapLon(xToLon(x / CELLS_ACROSS));
+  return {
+    south: yToLat(box.south / CELLS_ACROSS),
+    west: lonOf(box.west),
+    north: yToLat(box.north / CELLS_ACROSS),
+    east: lonOf(box.east),
+  };
+}
 
+export function createExplored({ db, towns }: Deps): Explored {
   return {
     async at(point) {
       const { region, inside } = await towns.at(point);
@@ -66,17 +58,26 @@ export function createExplored({ db, towns }: Deps): Explored {
     },
 
     async visited() {
-      const tallies = await db.all<Tally & { regionKey: string }>(
-        `SELECT regionKey, ${TALLY} FROM cells GROUP BY regionKey ORDER BY 3 DESC, regionKey`,
+      // Columns are counted from the far side of the world, so that a town on ±180° stays whole.
+      const rows = await db.all<Region & Tally & Bounds>(
+        `WITH origins AS (
+           SELECT key AS regionKey, CAST((centerLon / 360.0 - 1) * ${CELLS_ACROSS} AS INTEGER) AS origin
+           FROM regions),
+         placed AS (
+           SELECT regionKey, inTown, clearedM2, cell / ${CELLS_ACROSS} AS y,
+             (cell - origin) % ${CELLS_ACROSS} + origin AS x
+           FROM origins CROSS JOIN cells USING (regionKey))
+         SELECT regions.*, ${TALLY},
+           min(x) AS west, max(x) + 1 AS east, min(y) AS north, max(y) + 1 AS south
+         FROM placed CROSS JOIN regions ON key = regionKey
+         GROUP BY regionKey ORDER BY total(clearedM2) DESC, regionKey`,
       );
-      const visited = [];
-      for (const { regionKey, cellsInTown, clearedM2 } of tallies) {
-        const region = await towns.get(regionKey);
-        if (!region) continue;
-        const percent = cellsInTown > 0 ? percentOf(region, cellsInTown) : null;
-        visited.push({ region, percent, clearedM2, bounds: await clearedBounds(region) });
-      }
-      return visited;
+      return rows.map(({ cellsInTown, clearedM2, south, west, north, east, ...region }) => ({
+        region,
+        percent: cellsInTown > 0 ? percentOf(region, cellsInTown) : null,
+        clearedM2,
+        bounds: boundsOfCells({ south, west, north, east }),
+      }));
     },
   };
 }

@@ -2,8 +2,8 @@ import type { Database, Transaction } from '../../db/database';
 import { readMark, writeMark } from '../../db/marks';
 import type { Masks } from '../../geo/cell';
 import type { Bounds, Polygon, Viewport } from '../../geo/coordinates';
-import { ALL_FOG, isEmpty, surroundings, union, type WritableMasks } from '../../geo/masks';
-import { measureNewGround, PROBE_REACH_M, trailOf, type NewGround } from '../../geo/newGround';
+import { ALL_FOG, isEmpty, union, type WritableMasks } from '../../geo/masks';
+import { measureNewGround, trailOf, type NewGround } from '../../geo/newGround';
 import { outline } from '../../geo/outline';
 import { createPyramid } from '../../geo/pyramid';
 import { samplesOf } from '../../geo/samples';
@@ -20,10 +20,9 @@ import type { Towns } from '../towns/towns';
 import { createOverlay, type ActiveFog } from './activeFog';
 import { createCellCache } from './cellCache';
 import { readAllCleared, readCells } from './cellRows';
-import { splitClaims } from './claims';
-import { beginFogEdit, inBatches, type FogEdit } from './fogEdit';
+import { beginFogEdit, cellsBeside, clearedBefore, inBatches, type FogEdit } from './fogEdit';
 import { readMasks, walkIdsIn } from './maskRows';
-import { addOwner, earlierThan, findOwner, LAYER_START, type WalkRef } from './owners';
+import { addOwner, findOwner, LAYER_START, type WalkRef } from './owners';
 
 export type { ActiveFog, NewGround, WalkRef };
 
@@ -62,7 +61,7 @@ export interface Fog {
   /** Adds to the layer. Layers count as older than every walk. */
   putLayer(tx: Transaction, layerId: string, masks: Masks): Promise<string[]>;
   remove(tx: Transaction, ownerId: string): Promise<string[]>;
-  /** Measured against what was cleared before the walk started. */
+  /** Measures a stored walk again, against what was cleared before it started. */
   newGround(sql: Sql, walk: WalkRef, lines: Lines): Promise<NewGround>;
 }
 
@@ -117,9 +116,7 @@ export function createFog({
     },
   });
 
-  async function change(tx: Transaction, ownerId: string, make: (edit: FogEdit) => Promise<void>) {
-    const edit = beginFogEdit(tx, towns);
-    await make(edit);
+  async function conclude(tx: Transaction, edit: FogEdit) {
     if (edit.cleared.size > 0) {
       // Random, since a counter would come round again after "Delete all data".
       const stamp = system.randomUuid();
@@ -132,12 +129,19 @@ export function createFog({
       });
     }
     tx.afterCommit(() => changes.emit('fog'));
-    return (await edit.outdatedWalkIds()).filter((id) => id !== ownerId);
+    return edit.outdatedWalkIds();
   }
 
   async function removeIfKnown(sql: Sql, edit: FogEdit, ownerId: string) {
     const owner = await findOwner(sql, ownerId);
     if (owner) await edit.remove(owner);
+  }
+
+  async function newOwner(sql: Sql, edit: FogEdit, walk: WalkRef) {
+    const added = await addOwner(sql, walk);
+    if (added) return added;
+    await removeIfKnown(sql, edit, walk.id);
+    return (await addOwner(sql, walk))!;
   }
 
   return {
@@ -149,37 +153,41 @@ export function createFog({
     walkIdsIn: (bounds, sql = db) => walkIdsIn(sql, bounds),
     beginActive: overlay.begin,
 
-    putWalk: (tx, walk, lines) =>
-      change(tx, walk.id, async (edit) => {
-        await removeIfKnown(tx, edit, walk.id);
-        await edit.add(await addOwner(tx, walk), uncover(lines), trailOf(samplesOf(lines)));
-      }),
-
-    putLayer: (tx, id, masks) =>
-      change(tx, id, async (edit) => {
-        const layer =
-          (await findOwner(tx, id)) ?? (await addOwner(tx, { id, startedAt: LAYER_START }));
-        for (const cells of inBatches([...masks.keys()])) {
-          const old = await readMasks(tx, id, cells);
-          const merged: WritableMasks = new Map();
-          for (const cell of cells) {
-            const mask = masks.get(cell)!;
-            if (!isEmpty(mask)) merged.set(cell, union(old.get(cell) ?? ALL_FOG, mask));
-          }
-          await edit.add(layer, merged, new Map());
-        }
-      }),
-
-    remove: (tx, ownerId) => change(tx, ownerId, (edit) => removeIfKnown(tx, edit, ownerId)),
-
-    async newGround(sql, walk, lines) {
+    async putWalk(tx, walk, lines) {
+      const edit = beginFogEdit(tx, towns);
+      const owner = await newOwner(tx, edit, walk);
       const samples = samplesOf(lines);
-      const isEarlier = await earlierThan(sql, walk);
-      const near = surroundings(trailOf(samples), PROBE_REACH_M);
-      const before: WritableMasks = new Map();
-      for (const [id, cell] of await readCells(sql, near.keys()))
-        before.set(id, splitClaims(cell.firsts, isEarlier).cleared);
-      return measureNewGround(samples, before);
+      await edit.add(owner, uncover(lines), trailOf(samples));
+      return conclude(tx, edit);
+    },
+
+    async putLayer(tx, id, masks) {
+      const edit = beginFogEdit(tx, towns);
+      const layer =
+        (await findOwner(tx, id)) ?? (await newOwner(tx, edit, { id, startedAt: LAYER_START }));
+      for (const cells of inBatches([...masks.keys()])) {
+        const old = await readMasks(tx, id, cells);
+        const merged: WritableMasks = new Map();
+        for (const cell of cells) {
+          const mask = masks.get(cell)!;
+          if (!isEmpty(mask)) merged.set(cell, union(old.get(cell) ?? ALL_FOG, mask));
+        }
+        await edit.add(layer, merged, new Map());
+      }
+      return conclude(tx, edit);
+    },
+
+    async remove(tx, ownerId) {
+      const edit = beginFogEdit(tx, towns);
+      await removeIfKnown(tx, edit, ownerId);
+      return conclude(tx, edit);
+    },
+
+    async newGround(sql, { id }, lines) {
+      const samples = samplesOf(lines);
+      const { isEarlier } = (await findOwner(sql, id))!;
+      const cells = await readCells(sql, cellsBeside(trailOf(samples)));
+      return measureNewGround(samples, clearedBefore(cells, isEarlier));
     },
   };
 }

@@ -13,8 +13,15 @@ import { PROBE_REACH_M } from '../../geo/newGround';
 import type { Sql } from '../../services/sql';
 import type { Towns } from '../towns/towns';
 import { readCells, UNSEEN_CELL, writeCells, type Cell } from './cellRows';
-import { claimedBy, findLaterOwners, splitClaims, withClaim } from './claims';
-import { deleteMasks, masksAfter, writeMasks } from './maskRows';
+import {
+  claimedBy,
+  findLaterOwners,
+  splitClaims,
+  withClaim,
+  type IsEarlier,
+  type PlacedClaimant,
+} from './claims';
+import { cellsClearedSince, deleteMasks, masksAfter, writeMasks } from './maskRows';
 import { earlierThan, walkIdsOf, type Owner, type WalkRef } from './owners';
 
 /** An imported layer can hold a hundred thousand cells. */
@@ -29,7 +36,7 @@ export function inBatches<T>(items: readonly T[]): T[][] {
 }
 
 /** Gives an owner the patches of its mask that nobody cleared before it. Null if there are none. */
-function claim(cell: Cell, owner: Owner, mask: Mask, trail: Mask) {
+function claim(cell: Cell, owner: PlacedClaimant, mask: Mask, trail: Mask) {
   const { cleared } = splitClaims(cell.firsts, owner.isEarlier);
   const gained = without(mask, cleared);
   if (isEmpty(gained)) return null;
@@ -38,13 +45,14 @@ function claim(cell: Cell, owner: Owner, mask: Mask, trail: Mask) {
   return { gained, cell: { ...cell, firsts, freshTrails } };
 }
 
+const withdraw = (cell: Cell, owner: Owner, patches: Mask): Cell => ({
+  ...cell,
+  firsts: withClaim(cell.firsts, owner, ALL_FOG, patches),
+  freshTrails: withClaim(cell.freshTrails, owner, ALL_FOG, patches),
+});
+
 /** Passes what a removed owner cleared first to those who came next, reading no more than it must. */
-async function bequeath(sql: Sql, id: CellId, old: Cell, removed: Owner, patches: Mask) {
-  let cell: Cell = {
-    ...old,
-    firsts: withClaim(old.firsts, removed, ALL_FOG, patches),
-    freshTrails: withClaim(old.freshTrails, removed, ALL_FOG, patches),
-  };
+async function bequeath(sql: Sql, id: CellId, cell: Cell, removed: Owner, patches: Mask) {
   let unclaimed = patches;
   let after: WalkRef = removed;
   for (let limit = FIRST_HEIRS; ; limit = Math.min(MOST_HEIRS, limit * 4)) {
@@ -53,7 +61,7 @@ async function bequeath(sql: Sql, id: CellId, old: Cell, removed: Owner, patches
       after = row;
       const mask = unpackMask(row.mask);
       if (!overlap(mask, unclaimed)) continue;
-      const heir = { ...row, isEarlier: await earlierThan(sql, row) };
+      const heir = { ...row, isEarlier: earlierThan(row) };
       cell = claim(cell, heir, mask, row.trail ? unpackMask(row.trail) : ALL_FOG)!.cell;
       unclaimed = without(unclaimed, mask);
       if (isEmpty(unclaimed)) return cell;
@@ -61,6 +69,13 @@ async function bequeath(sql: Sql, id: CellId, old: Cell, removed: Owner, patches
     if (rows.length < limit) return cell;
   }
 }
+
+export function clearedBefore(cells: ReadonlyMap<CellId, Cell>, isEarlier: IsEarlier): Masks {
+  return new Map([...cells].map(([id, cell]) => [id, splitClaims(cell.firsts, isEarlier).cleared]));
+}
+
+/** The rule for new ground also looks beside a route, at patches that the walk never cleared. */
+export const cellsBeside = (masks: Masks) => [...surroundings(masks, PROBE_REACH_M).keys()];
 
 export type FogEdit = ReturnType<typeof beginFogEdit>;
 
@@ -70,21 +85,18 @@ export function beginFogEdit(sql: Sql, towns: Pick<Towns, 'at' | 'remember'>) {
   const outdated = new Set<number>();
 
   /** `turned` holds the patches that changed between fog and clear for the walks after `owner`. */
-  async function save(owner: Owner, cells: ReadonlyMap<CellId, Cell>, turned: Masks) {
-    if (cells.size === 0) return;
-    const later = await first(
-      sql,
-      'SELECT 1 FROM maskOwners WHERE startedAt >= ? AND owner != ? LIMIT 1',
-      [owner.startedAt, owner.owner],
-    );
-    if (later) {
-      // The rule also looks beside a route, at patches that the walk itself never cleared.
-      const near = surroundings(turned, PROBE_REACH_M);
-      for (const [id, old] of await readCells(sql, near.keys())) {
-        for (const cell of [old, cells.get(id)])
-          if (cell) findLaterOwners(cell.freshTrails, owner.isEarlier, near.get(id)!, outdated);
+  function outdateLater(owner: Owner, turned: Masks, versions: ReadonlyMap<CellId, Cell>[]) {
+    if (owner.isLatest) return;
+    for (const [id, near] of surroundings(turned, PROBE_REACH_M)) {
+      for (const cells of versions) {
+        const cell = cells.get(id);
+        if (cell) findLaterOwners(cell.freshTrails, owner.isEarlier, near, outdated);
       }
     }
+    outdated.delete(owner.owner);
+  }
+
+  async function save(cells: ReadonlyMap<CellId, Cell>) {
     for (const [id, mask] of await writeCells(sql, towns, cells)) cleared.set(id, mask);
   }
 
@@ -95,10 +107,16 @@ export function beginFogEdit(sql: Sql, towns: Pick<Towns, 'at' | 'remember'>) {
     /** The walks whose new ground may have changed. */
     outdatedWalkIds: () => walkIdsOf(sql, outdated),
 
-    /** Each mask must hold whatever the owner already has in that cell. */
+    /**
+     * Each mask must hold whatever the owner already has in that cell. Returns the cells beside the
+     * trails, among others, as they were.
+     */
     async add(owner: Owner, masks: Masks, trails: Masks) {
       await writeMasks(sql, owner, masks, trails);
-      const stored = await readCells(sql, masks.keys());
+      const stored = await readCells(sql, [
+        ...cellsBeside(trails),
+        ...(owner.isLatest ? masks.keys() : cellsBeside(masks)),
+      ]);
       const changed = new Map<CellId, Cell>();
       const gained: WritableMasks = new Map();
       for (const [id, mask] of masks) {
@@ -112,20 +130,25 @@ export function beginFogEdit(sql: Sql, towns: Pick<Towns, 'at' | 'remember'>) {
         changed.set(id, claimed.cell);
         gained.set(id, claimed.gained);
       }
-      await save(owner, changed, gained);
+      outdateLater(owner, gained, [stored, changed]);
+      await save(changed);
+      return stored;
     },
 
     async remove(owner: Owner) {
       for (const ids of inBatches(await deleteMasks(sql, owner))) {
         const changed = new Map<CellId, Cell>();
         const lost: WritableMasks = new Map();
+        const withHeirs = await cellsClearedSince(sql, ids, owner.startedAt);
         for (const [id, cell] of await readCells(sql, ids)) {
           const patches = claimedBy(cell.firsts, owner.owner);
           if (isEmpty(patches)) continue;
-          changed.set(id, await bequeath(sql, id, cell, owner, patches));
+          const left = withdraw(cell, owner, patches);
+          changed.set(id, withHeirs.has(id) ? await bequeath(sql, id, left, owner, patches) : left);
           lost.set(id, patches);
         }
-        await save(owner, changed, lost);
+        outdateLater(owner, lost, [await readCells(sql, cellsBeside(lost)), changed]);
+        await save(changed);
       }
     },
   };

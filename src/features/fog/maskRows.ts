@@ -5,7 +5,7 @@ import { packMask, unpackMask } from '../../geo/maskCodec';
 import { latToY, lonToX } from '../../geo/mercator';
 import type { Sql } from '../../services/sql';
 import type { Claimant } from './claims';
-import { LAYER_START, type WalkRef } from './owners';
+import { LAYER_START, OWNER_COLUMNS, type OwnerRow, type WalkRef } from './owners';
 
 /** All of an owner's masks, or those in the given cells. */
 export async function readMasks(sql: Sql, ownerId: string, cells?: CellId[]): Promise<Masks> {
@@ -38,10 +38,20 @@ export async function deleteMasks(sql: Sql, { owner }: Claimant): Promise<CellId
   return rows.map((row) => row.cell);
 }
 
+/** Those of the cells in which anything was cleared from that moment on. */
+export async function cellsClearedSince(sql: Sql, cells: CellId[], startedAt: number) {
+  const rows = await sql.all<{ value: CellId }>(
+    `SELECT value FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM masks WHERE cell = value AND startedAt >= ?)`,
+    [JSON.stringify(cells), startedAt],
+  );
+  return new Set(rows.map((row) => row.value));
+}
+
 /** The next masks in a cell, still packed, in the order of their walks. */
 export function masksAfter(sql: Sql, cell: CellId, after: WalkRef, limit: number) {
-  return sql.all<WalkRef & Claimant & { mask: Uint8Array; trail: Uint8Array | null }>(
-    `SELECT id, owner, masks.startedAt, mask, trail FROM masks CROSS JOIN maskOwners USING (owner)
+  return sql.all<OwnerRow & { mask: Uint8Array; trail: Uint8Array | null }>(
+    `SELECT ${OWNER_COLUMNS}, mask, trail FROM masks CROSS JOIN maskOwners AS own USING (owner)
      WHERE cell = ?1 AND masks.startedAt >= ?2 AND (masks.startedAt > ?2 OR id > ?3)
      ORDER BY masks.startedAt, id LIMIT ?4`,
     [cell, after.startedAt, after.id, limit],

@@ -1,6 +1,6 @@
 import { first } from '../../db/database';
 import type { Sql } from '../../services/sql';
-import type { Claimant, IsEarlier } from './claims';
+import type { Claimant, IsEarlier, PlacedClaimant } from './claims';
 
 /** Earlier than any date. */
 export const LAYER_START = Number.MIN_SAFE_INTEGER;
@@ -12,29 +12,40 @@ export interface WalkRef {
 }
 
 /** A walk or a layer, with the short number that its rows carry. */
-export interface Owner extends WalkRef, Claimant {
-  isEarlier: IsEarlier;
+export interface Owner extends WalkRef, PlacedClaimant {
+  /** No other owner comes after it, so its changes affect none. */
+  isLatest: boolean;
 }
 
-export async function earlierThan(sql: Sql, walk: WalkRef): Promise<IsEarlier> {
-  const ties = await sql.all<{ owner: number }>(
-    'SELECT owner FROM maskOwners WHERE startedAt = ? AND +id < ?',
-    [walk.startedAt, walk.id],
-  );
+/** `ties` lists, as JSON, the owners that started at the same moment and come first by their id. */
+export type OwnerRow = WalkRef & Claimant & { ties: string };
+
+/** Selects an `OwnerRow` from `maskOwners AS own`. */
+export const OWNER_COLUMNS = `own.*, (SELECT json_group_array(owner) FROM maskOwners
+  WHERE startedAt = own.startedAt AND +id < own.id) AS ties`;
+
+export function earlierThan(row: OwnerRow): IsEarlier {
+  const ties = JSON.parse(row.ties) as number[];
   return (owner, startedAt) =>
-    startedAt === walk.startedAt
-      ? ties.some((tie) => tie.owner === owner)
-      : startedAt < walk.startedAt;
+    startedAt === row.startedAt ? ties.includes(owner) : startedAt < row.startedAt;
 }
 
 export async function findOwner(sql: Sql, id: string): Promise<Owner | null> {
-  const row = await first<WalkRef & Claimant>(sql, 'SELECT * FROM maskOwners WHERE id = ?', [id]);
-  return row && { ...row, isEarlier: await earlierThan(sql, row) };
+  const row = await first<OwnerRow & { followed: number }>(
+    sql,
+    `SELECT ${OWNER_COLUMNS},
+       EXISTS (SELECT 1 FROM maskOwners
+               WHERE startedAt >= own.startedAt AND owner != own.owner) AS followed
+     FROM maskOwners AS own WHERE id = ?`,
+    [id],
+  );
+  return row && { ...row, isEarlier: earlierThan(row), isLatest: !row.followed };
 }
 
-export async function addOwner(sql: Sql, { id, startedAt }: WalkRef): Promise<Owner> {
-  await sql.run('INSERT INTO maskOwners (id, startedAt) VALUES (?, ?)', [id, startedAt]);
-  return (await findOwner(sql, id))!;
+/** Null if there is already an owner with that id. */
+export async function addOwner(sql: Sql, { id, startedAt }: WalkRef): Promise<Owner | null> {
+  const statement = 'INSERT INTO maskOwners (id, startedAt) VALUES (?, ?) ON CONFLICT DO NOTHING';
+  return (await sql.run(statement, [id, startedAt])).changes > 0 ? findOwner(sql, id) : null;
 }
 
 export async function walkIdsOf(sql: Sql, owners: ReadonlySet<number>): Promise<string[]> {
