@@ -35,7 +35,7 @@ export function createReadings({ clock, recorder, steps }: Deps) {
   return {
     stepCount,
     bpm,
-    take(message: Message) {
+    async take(message: Message) {
       if (message.walkId !== recorder.active.get()?.id) return;
       if (message.walkId === latest?.walkId && message.t < latest.t) return;
       latest = message;
@@ -43,6 +43,7 @@ export function createReadings({ clock, recorder, steps }: Deps) {
       refresh();
       cancelExpiry?.();
       cancelExpiry = clock.after(Math.max(0, message.t + FRESH_MS - clock.now()), refresh);
+      if (message.fixes) await recorder.reportFixes(message.fixes);
     },
   };
 }

@@ -86,15 +86,13 @@ function connect(deps: Deps & { watchLink: WatchLink }, readings: Readings) {
     if (t < erasedAt || t > clock.now() + HOUR_MS) return;
     if (type === 'heartRate') {
       const walk = recorder.active.get();
-      if (walk?.id !== walkId) return;
-      await mirror.wakeIfRestored(walk, t);
-      await recorder.reportFixes(message.fixes ?? []);
+      if (walk?.id === walkId) await mirror.wakeIfRestored(walk, t);
     } else {
       await mirror.notePhonePresses();
       await (type === 'start' ? shared.startOnWatch(walkId, t) : shared.press({ type, walkId, t }));
       await reconcile();
     }
-    readings.take(message);
+    await readings.take(message);
   }
 
   async function drain() {
