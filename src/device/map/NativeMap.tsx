@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { palettes } from '../../design/palette';
+import { Text } from '../../design/Text';
 import { viewportOf } from '../../geo/mercator';
 import type { MapCamera, MapViewProps } from '../../services/mapView';
 import {
@@ -37,6 +38,7 @@ export function NativeMap({ ref, scheme, interactive, ...props }: MapViewProps) 
   const [size, setSize] = useState<Size | null>(null);
   const [isReady, setReady] = useState(false);
   const [isFogged, setFogged] = useState(false);
+  const credit = props.lines.find((line) => line.credit)?.credit;
 
   useImperativeHandle(ref, () => ({
     moveTo(target, { animated }) {
@@ -109,6 +111,11 @@ export function NativeMap({ ref, scheme, interactive, ...props }: MapViewProps) 
           ))}
         </MapView>
       )}
+      {credit && (
+        <Text variant="caption" style={[styles.credit, { bottom: props.bottomInset + 4 }]}>
+          {credit}
+        </Text>
+      )}
       {/* The library mounts polygons only once the map is ready, when it already shows streets. */}
       {!isFogged && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palettes[scheme].fog }]} />
@@ -116,3 +123,8 @@ export function NativeMap({ ref, scheme, interactive, ...props }: MapViewProps) 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The map's own credit is on the left.
+  credit: { position: 'absolute', left: 110, right: 8, textAlign: 'right', pointerEvents: 'none' },
+});

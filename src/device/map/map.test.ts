@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { lonSpan, wrapLon } from '../../geo/coordinates';
 import { viewportOf } from '../../geo/mercator';
 import { appleRegion, cameraOf, paddingFor } from './camera';
-import { BLANK, redraw, strokesOf } from './overlays';
+import { BLANK, redraw } from './overlays';
 
 const PHONE = { width: 390, height: 844 };
 
