@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 import { createTestWalker } from '../../../test/support/createTestWalker';
 import { createProWalker, setPlan } from '../../../test/support/proWalker';
 import { DAY_MS, HOUR_MS } from '../../time/localDate';
-import { standingAt } from './entitlement';
 
 test('a refused purchase changes nothing; an accepted one lasts until it expires', async () => {
   const walker = await createTestWalker();
@@ -41,10 +40,20 @@ test('offline, the last answer holds for seven days, also across a relaunch', as
   expect(walker.features.pro.standing.get()).toBe('pro');
 });
 
-test('a clock set far back does not keep Pro alive', () => {
-  const entitlement = { pro: true, expiresAt: null, checkedAt: 100 * DAY_MS };
-  expect(standingAt(entitlement, 99 * DAY_MS)).toBe('pro');
-  expect(standingAt(entitlement, 50 * DAY_MS)).toBe('unconfirmed');
+test('setting the clock back neither ends the seven days nor stretches them', async () => {
+  const walker = await createProWalker();
+  walker.world.online.set(false);
+  await walker.relaunch({ afterMs: 5 * DAY_MS });
+  for (const [days, standing] of [
+    [-400, 'pro'],
+    [2, 'pro'],
+    [-2, 'pro'],
+    [1, 'unconfirmed'],
+    [-3, 'unconfirmed'],
+  ] as const) {
+    await walker.relaunch({ afterMs: days * DAY_MS });
+    expect(walker.features.pro.standing.get()).toBe(standing);
+  }
 });
 
 test('a slow check cannot undo a purchase made meanwhile', async () => {

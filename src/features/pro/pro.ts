@@ -4,7 +4,7 @@ import { createLive, type Live } from '../../live/live';
 import type { EntitlementService, Subscription } from '../../services/entitlementService';
 import type { KeyValueStore } from '../../services/keyValueStore';
 import type { Clock, Lifecycle, Network } from '../../services/system';
-import { nextCheckAt, standingAt, type Entitlement, type Standing } from './entitlement';
+import { agedTo, nextCheckAt, standingAt, type Entitlement, type Standing } from './entitlement';
 
 // Outside SQLite, so that the first frame knows it and "Delete all data" leaves it.
 const KEY = 'entitlement';
@@ -47,25 +47,29 @@ export function createPro(deps: Deps): Pro {
   /** Counts questions and purchases, so that a slow answer can't undo a newer one. */
   let latest = 0;
 
-  function review() {
+  function review(known = entitlement.get()) {
+    if (!known) return;
+    entitlement.set(agedTo(known, clock.now()));
     standing.set(currentStanding());
-    checking.set(false);
     cancelTimer?.();
     const dueAt = nextCheckAt(entitlement.get(), clock.now());
     if (dueAt !== null) cancelTimer = clock.after(dueAt - clock.now(), () => background.run(check));
+    // A full disk must not turn a purchase into an error.
+    background.run(async () => settingsStore.set(KEY, JSON.stringify(entitlement.get())));
   }
 
-  function record({ pro, expiresAt }: Subscription) {
-    entitlement.set({ pro, expiresAt, checkedAt: clock.now() });
-    review();
-    settingsStore.set(KEY, JSON.stringify(entitlement.get()));
+  function record(answer: Subscription | null) {
+    const now = clock.now();
+    if (answer) review({ ...answer, checkedAt: now, seenAt: now });
+    checking.set(false);
   }
 
   async function check() {
     if (!entitlements) return;
     const question = ++latest;
     checking.set(true);
-    standing.set(currentStanding());
+    // Before asking, so that the seven days also end if the store never answers.
+    review();
     const answer = await queryClient
       .fetchQuery({
         queryKey: [KEY, question],
@@ -73,9 +77,7 @@ export function createPro(deps: Deps): Pro {
         retry: (failures) => failures < RETRIES && network.online.get(),
       })
       .catch(() => null);
-    if (question !== latest) return;
-    if (answer) record(answer);
-    else review();
+    if (question === latest) record(answer);
   }
 
   async function deal(request: (store: EntitlementService) => Promise<Subscription | null>) {

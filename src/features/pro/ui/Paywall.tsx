@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
@@ -128,9 +129,10 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
 
 export function PaywallScreen() {
   const isPro = useIsPro();
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (isPro) goBack();
-  }, [isPro]);
+    if (isPro && inFront) goBack();
+  }, [isPro, inFront]);
   return <Paywall />;
 }
 
