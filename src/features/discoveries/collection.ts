@@ -53,10 +53,7 @@ export function createCollection({ db, ledger, changes }: CollectionDeps) {
   }
 
   return {
-    add: (collected: readonly Collected[]) =>
-      db.transaction(async (tx) => {
-        for (const discovery of collected) await edit(tx, discovery.id, discovery);
-      }),
+    add: (tx: Transaction, discovery: Collected) => edit(tx, discovery.id, discovery),
     remove: (id: string) => db.transaction((tx) => edit(tx, id, null)),
     count: async () => (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM discoveries'))!.n,
     /** Newest first. */

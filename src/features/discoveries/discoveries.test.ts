@@ -53,16 +53,37 @@ test('in the pocket, a place is collected at 39 m and not at 41, with one haptic
   walker.standIns.haptics.felt.subscribe((kind) => felt.push(kind));
   walker.world.foreground.set(false);
   await walker.follow(ROUTE);
-  expect(await collected(walker)).toEqual(['near']);
   expect(felt).toEqual(['success']);
+  await walker.reopen();
+  expect(await collected(walker)).toEqual(['near']);
 
   const walk = await recorder.finish();
-  walker.world.foreground.set(true);
   const again = await walker.walk(ROUTE);
   const [{ collectedAt }] = await discoveries.collection.ofWalk(walk.id);
   expect(collectedAt).toBeGreaterThan(walk.startedAt);
   expect(collectedAt).toBeLessThan(walk.endedAt);
   expect(await discoveries.collection.ofWalk(again.id)).toEqual([]);
+});
+
+test('a pocketed phone, offline and relaunched, collects with one transaction a batch', async () => {
+  const places = [landmark('gate', 140, 0), landmark('tower', 800, 0)];
+  const walker = await createProWalker({ services: bundling(places) });
+  await walker.features.recorder.start();
+  walker.world.online.set(false);
+  walker.world.foreground.set(false);
+  await walker.follow(ROUTE);
+  await walker.relaunch({ background: true });
+
+  const writes: string[] = [];
+  walker.faults.beforeWrite = ({ what }) => void writes.push(what);
+  const count = (words: string) => writes.filter((what) => what.includes(words)).length;
+  await walker.follow(straightRoute({ from: ROUTE.at(-1), lengthM: 700 }));
+  expect(count('INTO activeFixes')).toBeGreaterThan(0);
+  expect([count('COMMIT'), count('INTO marks')]).toEqual([count('INTO activeFixes'), 0]);
+
+  await walker.features.recorder.finish();
+  await walker.settle();
+  expect(await collected(walker)).toEqual(['tower', 'gate']);
 });
 
 test('a place 35 m behind the start is collected', async () => {

@@ -1,4 +1,5 @@
 import { getDistance } from 'geolib';
+import type { Transaction } from '../../db/database';
 import { wrapLon, type Bounds, type LatLon } from '../../geo/coordinates';
 import type { Fix } from '../../geo/route';
 import { boxAround, greatCircleM } from '../../geo/sphere';
@@ -49,16 +50,31 @@ function boundsAround(point: LatLon, radiusM: number): Bounds {
 /** Finds places near the walker and collects those reached. Its topic is 'discoveries'. */
 export function createDiscoveries(deps: Deps) {
   const { pro, recorder, walks, whereabouts, haptics, background, eraser, changes } = deps;
+  const { foreground } = deps.lifecycle;
   const { add, ...collection } = createCollection(deps);
   const cache = createPlaceCache(deps);
   const inTurn = createQueue();
   const vicinity = createLive<LatLon | null>(null);
   const reached = createSignal<Discovery>();
   let marked = createMemo<Lookup, Discovery[]>(1);
+  /** In a pocket a batch of fixes may cost only one transaction, so these wait for another's. */
+  const unsaved = new Map<string, Collected>();
+
+  async function addUnsaved(tx: Transaction) {
+    for (const discovery of unsaved.values()) {
+      await add(tx, discovery);
+      tx.afterCommit(() => unsaved.delete(discovery.id));
+    }
+  }
+
+  async function saveUnlessPocketed() {
+    if (unsaved.size > 0 && (foreground.get() || recorder.active.get()?.state !== 'recording'))
+      await deps.db.transaction(addUnsaved);
+  }
 
   async function markCollected({ centre, places, fetchedAt }: Lookup): Promise<Discovery[]> {
     const bounds = boundsAround(centre, LOOKUP_M + SAME_PLACE_M.trail);
-    const collected = createPlaceSet(await collection.within(bounds));
+    const collected = createPlaceSet([...unsaved.values(), ...(await collection.within(bounds))]);
     const waiting = { fetchedAt, collectedAt: null, collectedWalkId: null };
     return [...new Set(places.map((place) => collected.find(place) ?? { ...place, ...waiting }))];
   }
@@ -69,26 +85,28 @@ export function createDiscoveries(deps: Deps) {
   }
 
   async function collectAlong(walkId: string, fixes: readonly Fix[], pace?: () => Promise<void>) {
-    const found = new Map<string, Collected>();
+    let latest: Collected | undefined;
     for (const fix of fixes) {
       await pace?.();
       for (const place of await around(fix)) {
         if (Math.abs(place.lat - fix.lat) > COLLECT_DEG || place.collectedAt !== null) continue;
-        if (found.has(place.id) || distanceM(fix, place) > COLLECT_M) continue;
-        found.set(place.id, { ...place, collectedAt: fix.t, collectedWalkId: walkId });
+        if (distanceM(fix, place) > COLLECT_M) continue;
+        latest = { ...place, collectedAt: fix.t, collectedWalkId: walkId };
+        unsaved.set(place.id, latest);
+        marked = createMemo(1);
       }
     }
-    if (found.size > 0) await add([...found.values()]);
-    return [...found.values()];
+    if (latest) await saveUnlessPocketed();
+    return latest;
   }
 
   recorder.moved.subscribe(({ walkId, fixes }) => {
     if (!pro.isActive()) return;
     background.run(async () => {
-      const latest = (await inTurn(() => collectAlong(walkId, fixes))).at(-1);
+      const latest = await inTurn(() => collectAlong(walkId, fixes));
       if (!latest) return;
       haptics.success();
-      if (deps.lifecycle.foreground.get()) reached.emit(latest);
+      if (foreground.get()) reached.emit(latest);
     });
   });
 
@@ -99,6 +117,10 @@ export function createDiscoveries(deps: Deps) {
     const fixes = event.track.lines.flat();
     background.run(() => inTurn(() => collectAlong(event.walk.id, fixes, createPacer())));
   });
+
+  const saveSoon = () => unsaved.size > 0 && background.run(() => inTurn(saveUnlessPocketed));
+  foreground.subscribe(saveSoon);
+  recorder.active.subscribe(saveSoon);
 
   let walkId: string | undefined;
   recorder.active.subscribe((walk) => {
@@ -118,7 +140,7 @@ export function createDiscoveries(deps: Deps) {
     if (topic === 'discoveries') marked = createMemo(1);
     if (topic === 'areas' || topic === EVERY_TOPIC) void inTurn(async () => cache.release());
   });
-  eraser.register({ stop: () => inTurn(async () => undefined) });
+  eraser.register({ stop: () => inTurn(async () => unsaved.clear()) });
 
   return {
     collection,
