@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import {
   createTestWalker,
   straightRoute,
@@ -6,6 +7,7 @@ import {
 } from '../../../test/support/createTestWalker';
 import { createProWalker, restoredCopy, setPlan } from '../../../test/support/proWalker';
 import { MINUTE_MS } from '../../time/localDate';
+import { WALK_KIND } from '../walks/walkRecords';
 import { QUIET_MS } from './badges';
 
 const SHORT = straightRoute({ lengthM: 150 });
@@ -48,7 +50,7 @@ test.each(['rain', 'snow'] as const)(
   },
 );
 
-test('an import that runs newest first is counted once, and credits the right walks', async () => {
+test('an import that runs newest first is counted once, and a streak outlasts tidying up', async () => {
   const walker = await createProWalker();
   let counts = 0;
   walker.faults.beforeWrite = ({ what }) =>
@@ -62,6 +64,10 @@ test('an import that runs newest first is counted once, and credits the right wa
     'streak-7': newestFirst[2].id,
   });
   expect(counts).toBe(1);
+
+  await walker.features.walks.delete(newestFirst[4].id);
+  await walker.wait(QUIET_MS);
+  expect(await earned(walker)).toMatchObject({ 'streak-7': newestFirst[2].id });
 });
 
 test('Finish does not read earlier walks again', async () => {
@@ -103,4 +109,27 @@ test('after a lapse badges stay, also in a backup, and no more are earned', asyn
   await walker.walk(OVER_A_MILE, { stepM: 25 });
   expect(await earned(walker)).toEqual({ 'first-walk': first.id });
   expect(await earned(await restoredCopy(walker))).toEqual({ 'first-walk': first.id });
+});
+
+test('renewing takes no badge away, whatever was deleted meanwhile', async () => {
+  const walker = await createProWalker();
+  const first = await walker.walk(SHORT);
+  await setPlan(walker, 'lapsed');
+  await walker.features.walks.delete(first.id);
+  await setPlan(walker, 'pro');
+  expect(Object.keys(await earned(walker))).toEqual(['first-walk']);
+});
+
+test('a phone that is still waiting for a walk keeps its badges, and sends nothing back', async () => {
+  const cloud = memoryCloud();
+  const [one, other] = [await createProWalker({ cloud }), await createProWalker({ cloud })];
+  const walk = await one.walk(SHORT);
+  other.features.ledger.kinds.delete(WALK_KIND);
+  for (const phone of [one, other, other, one]) {
+    await phone.features.sync.setEnabled(true);
+    await phone.features.sync.now();
+    expect(await earned(phone)).toEqual({ 'first-walk': walk.id });
+    await phone.wait(QUIET_MS);
+  }
+  expect(await other.features.walks.list()).toEqual([]);
 });

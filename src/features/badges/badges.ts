@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
+import { readMark, writeMark } from '../../db/marks';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
 import { createPacer } from '../../live/job';
@@ -22,6 +23,8 @@ import {
 } from './tally';
 
 const KIND = 'badge';
+/** The badges whose walk was trimmed or deleted since the last count. */
+const DOUBTED = 'badgesInDoubt';
 const PAGE = 250;
 /** An import may arrive in any order, so it is counted once, when it has gone quiet. */
 export const QUIET_MS = 1000;
@@ -72,8 +75,8 @@ async function withWeather(sql: Sql, tally: Tally): Promise<Tally> {
 }
 
 /**
- * The one writer of badges. While Pro is active each belongs to the earliest walk that meets it,
- * whatever the order in which walks arrived; otherwise they stay as they are. Its topic is 'badges'.
+ * The one writer of badges. While Pro is active each goes to the earliest walk that meets it, and
+ * only trimming or deleting that walk can take it back. Its topic is 'badges'.
  */
 export function createBadges({
   db,
@@ -94,11 +97,25 @@ export function createBadges({
 
   async function award(tx: Transaction, { awards }: Tally) {
     const stored = await readAwards(tx);
+    const doubted = await readMark<string[]>(tx, DOUBTED);
     for (const { code } of BADGES) {
-      if (stored.get(code)?.walkId === awards[code]?.walkId) continue;
-      await write(tx, code, awards[code]);
+      const [held, counted] = [stored.get(code), awards[code]];
+      if (held?.walkId === counted?.walkId) continue;
+      // A count that falls short proves nothing: this phone may not have every walk yet.
+      const isSooner = (counted?.earnedAt ?? Infinity) < (held?.earnedAt ?? Infinity);
+      if (!isSooner && !doubted?.includes(code)) continue;
+      await write(tx, code, counted);
       await ledger.observed(tx, KIND, code);
     }
+    if (doubted) await writeMark(tx, DOUBTED, null);
+  }
+
+  async function doubt(tx: Transaction, walkId: string) {
+    const codes = [...(await readAwards(tx))].flatMap(([code, held]) =>
+      held.walkId === walkId ? [code] : [],
+    );
+    if (codes.length === 0) return;
+    await writeMark(tx, DOUBTED, [...((await readMark<string[]>(tx, DOUBTED)) ?? []), ...codes]);
   }
 
   /** Resolves with whether walks are left. */
@@ -145,8 +162,11 @@ export function createBadges({
     await tx.run('DELETE FROM badgeTally WHERE startedAt >= ?', [startedAt]);
   }
 
-  // A new route may have moved the walk's start.
-  walks.onWrite((tx, { type, walk }) => outdate(tx, type === 'reshaped' ? EMPTY_TALLY.last : walk));
+  walks.onWrite(async (tx, { type, walk }) => {
+    // A new route may have moved the walk's start.
+    await outdate(tx, type === 'reshaped' ? EMPTY_TALLY.last : walk);
+    if (type !== 'added' && pro.isActive()) await doubt(tx, walk.id);
+  });
   walks.onNewGround(async (tx, walk) => {
     await outdate(tx, walk);
     tx.afterCommit(countWhenQuiet);
