@@ -19,6 +19,8 @@ export interface SpotDraft extends LatLon {
   title: string;
   note: string;
   photoUri: string | null;
+  /** The walk during which a new spot was begun. */
+  begunOn?: string;
 }
 
 /** Characters as a reader counts them: a flag or a family emoji is one. */

@@ -57,9 +57,9 @@ test('an edit keeps, replaces or removes the photo, and a failed one changes not
   const walker = await createProWalker();
   const { spots, files } = walker.features;
   const id = await spots.pin({ ...BENCH, photoUri: await photo(walker, 1) }, null);
-  const spot = (await spots.get(id))!;
+  const spot = (await spots.open(id))!;
 
-  await spots.edit(spot, { ...BENCH, title: 'Oak', photoUri: await spots.photoUri(spot) });
+  await spots.edit(spot, { ...BENCH, title: 'Oak', photoUri: spot.photoUri });
   walker.faults.beforeWrite = ({ what }) => {
     if (what.includes('INSERT INTO spots')) throw new Error('database or disk is full');
   };
@@ -77,6 +77,42 @@ test('an edit keeps, replaces or removes the photo, and a failed one changes not
 
   await spots.edit(spot, BENCH);
   expect(await photoOf(walker, id)).toBeNull();
+});
+
+test('an edit is saved although the photo was replaced, or the spot deleted, meanwhile', async () => {
+  const walker = await createProWalker();
+  const { spots } = walker.features;
+  const id = await spots.pin({ ...BENCH, photoUri: await photo(walker, 1) }, null);
+  const opened = (await spots.open(id))!;
+  const typed = { ...BENCH, note: 'Mind the wasps', photoUri: opened.photoUri };
+
+  await spots.edit(opened, { ...BENCH, photoUri: await photo(walker, 2) });
+  await walker.settle();
+  await spots.edit(opened, typed);
+  expect(await photoOf(walker, id)).toEqual([2]);
+
+  await spots.delete(id);
+  await walker.settle();
+  await spots.edit(opened, typed);
+  expect(await spots.get(id)).toMatchObject({ note: typed.note, photoRef: null });
+});
+
+test('an unsaved draft and its photo outlive a kill, and leave nothing once dropped', async () => {
+  const walker = await createProWalker();
+  const photoUri = await photo(walker, 7);
+  await walker.features.spots.drafts.keep(null, { ...BENCH, photoUri });
+  await walker.features.files.clear('cache');
+  await walker.relaunch();
+
+  const { spots, files } = walker.features;
+  const kept = (await spots.drafts.read(null))!;
+  await spots.drafts.keep(null, { ...kept, note: 'More' });
+  const id = await spots.pin(kept, null);
+  await spots.drafts.keep(null, null);
+  expect(await spots.get(id)).toMatchObject({ title: BENCH.title.trim() });
+  expect(await photoOf(walker, id)).toEqual([7]);
+  expect(await spots.drafts.read(null)).toBeNull();
+  await expect(readWhole(files, kept.photoUri!)).rejects.toThrow();
 });
 
 test('after a lapse a spot can be read and deleted, but not made or changed', async () => {
@@ -109,7 +145,7 @@ test('a spot, its new photo and its deletion each reach another phone', async ()
   }
   const id = await one.features.spots.pin({ ...BENCH, photoUri: await photo(one, 1) }, null);
   await sync(one, other);
-  const spot = (await other.features.spots.get(id))!;
+  const spot = (await other.features.spots.open(id))!;
   await other.features.spots.edit(spot, { ...BENCH, photoUri: await photo(other, 2) });
   await sync(other, one);
   expect(await photoOf(one, id)).toEqual([2]);

@@ -11,6 +11,7 @@ import type { Sql } from '../../services/sql';
 import type { Clock, System } from '../../services/system';
 import type { Pro } from '../pro/pro';
 import { problemsWith, type Spot, type SpotDraft } from './spot';
+import { createSpotDrafts } from './spotDrafts';
 
 const KIND = 'spot';
 
@@ -22,6 +23,8 @@ const recordSchema = pointSchema.extend({
   createdAt: z.number(),
 });
 type SpotRecord = z.infer<typeof recordSchema>;
+
+export type OpenedSpot = Spot & { photoUri: string | null };
 
 interface Deps {
   db: Database;
@@ -36,6 +39,7 @@ interface Deps {
 
 /** The one writer of spots and their photos. A spot outlives its walk. Its topic is 'spots'. */
 export function createSpots({ db, ledger, changes, background, files, clock, system, pro }: Deps) {
+  const drafts = createSpotDrafts({ db, files, system });
   const get = (id: string, sql: Sql = db) =>
     first<Spot>(sql, 'SELECT * FROM spots WHERE id = ?', [id]);
   const photoUri = async ({ photoRef }: Spot) => (photoRef ? files.uriOf('kept', photoRef) : null);
@@ -66,18 +70,20 @@ export function createSpots({ db, ledger, changes, background, files, clock, sys
     });
   }
 
-  async function save(spot: Spot, draft: SpotDraft) {
+  async function save(spot: OpenedSpot, draft: SpotDraft) {
     pro.require();
     const problem = Object.values(problemsWith(draft)).find(Boolean);
     if (problem) throw new Error(problem);
     const text = { title: draft.title.trim(), note: draft.note.trim() || null };
     const record = recordSchema.parse({ ...spot, ...draft, ...text });
 
-    const isNewPhoto = draft.photoUri !== null && draft.photoUri !== (await photoUri(spot));
+    const isNewPhoto = draft.photoUri !== null && draft.photoUri !== spot.photoUri;
     const added = isNewPhoto ? await keepPhoto(await readWhole(files, draft.photoUri!)) : null;
     try {
       await db.transaction(async (tx) => {
-        await write(tx, spot.id, record, draft.photoUri && (added ?? spot.photoRef));
+        // Another device may have replaced or removed the photo that the editor opened with.
+        const photoRef = added ?? (await get(spot.id, tx))?.photoRef ?? null;
+        await write(tx, spot.id, record, draft.photoUri && photoRef);
         await ledger.edited(tx, KIND, spot.id);
       });
     } catch (error) {
@@ -106,19 +112,33 @@ export function createSpots({ db, ledger, changes, background, files, clock, sys
   return {
     get,
     photoUri,
+    drafts,
+    async open(id: string): Promise<OpenedSpot | null> {
+      const spot = await get(id);
+      return spot && { ...spot, photoUri: await photoUri(spot) };
+    },
     /** Resolves with the new spot's id. */
     pin: (draft: SpotDraft, walkId: string | null) =>
       save(
-        { ...draft, id: system.randomUuid(), walkId, photoRef: null, createdAt: clock.now() },
+        {
+          ...draft,
+          id: system.randomUuid(),
+          walkId,
+          photoRef: null,
+          photoUri: null,
+          createdAt: clock.now(),
+        },
         draft,
       ),
     /** A spot that another device deleted meanwhile comes back, so that nothing typed is lost. */
-    edit: async (spot: Spot, draft: SpotDraft) => save((await get(spot.id)) ?? spot, draft),
-    delete: (id: string) =>
-      db.transaction(async (tx) => {
+    edit: save,
+    async delete(id: string) {
+      await drafts.keep(id, null);
+      await db.transaction(async (tx) => {
         await write(tx, id, null, null);
         await ledger.edited(tx, KIND, id);
-      }),
+      });
+    },
     count: async () => (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM spots'))!.n,
     /** Newest first. */
     list: () => db.all<Spot>('SELECT * FROM spots ORDER BY createdAt DESC'),

@@ -10,14 +10,18 @@ export function NewSpotScreen() {
   const { spots, whereabouts, recorder } = useFeatures();
   const position = useLive(whereabouts.position);
   // The spot stays where, and on the walk during which, the button was pressed.
-  const [walkId] = useState(() => recorder.active.get()?.id ?? null);
+  const [begunOn] = useState(() => recorder.active.get()?.id);
   const [here, setHere] = useState(position);
   if (!here && position) setHere(position);
 
   if (here) {
-    const initial = { title: '', note: '', photoUri: null, lat: here.lat, lon: here.lon };
+    const initial = { title: '', note: '', photoUri: null, lat: here.lat, lon: here.lon, begunOn };
     return (
-      <SpotEditor title="New spot" initial={initial} save={(draft) => spots.pin(draft, walkId)} />
+      <SpotEditor
+        spotId={null}
+        initial={initial}
+        save={(draft) => spots.pin(draft, draft.begunOn ?? null)}
+      />
     );
   }
   return (

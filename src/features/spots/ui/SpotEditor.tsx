@@ -1,11 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../design/Banner';
 import { Button, IconButton } from '../../../design/Button';
 import { ask, toast } from '../../../design/overlays';
 import { goBack, Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
+import { Loading } from '../../../design/States';
 import { TextField } from '../../../design/TextField';
 import { radius, space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
@@ -50,33 +53,42 @@ function PhotoField({
   );
 }
 
-function useAskBeforeLeaving(unsaved: boolean) {
-  const navigation = useNavigation();
-  usePreventRemove(unsaved, async ({ data }) => {
-    const discard = await ask({
-      title: 'Discard your changes?',
-      choices: [{ value: true, label: 'Discard', look: 'danger' }],
-      cancel: 'Keep editing',
-    });
-    if (discard) navigation.dispatch(data.action);
+const askToDiscard = () =>
+  ask({
+    title: 'Discard your changes?',
+    choices: [{ value: true, label: 'Discard', look: 'danger' }],
+    cancel: 'Keep editing',
   });
-}
+
+const titleOf = (spotId: string | null) => (spotId ? 'Edit spot' : 'New spot');
 
 interface Props {
-  title: string;
+  /** Null for a new spot. */
+  spotId: string | null;
   initial: SpotDraft;
   save: (draft: SpotDraft) => Promise<unknown>;
 }
 
 /** The gate lies inside, so that a draft is still there after a lapse and a renewal. */
-export function SpotEditor({ title, initial, save }: Props) {
+function Form({ spotId, initial, save, kept }: Props & { kept: SpotDraft | null }) {
+  const { spots, background } = useFeatures();
+  const navigation = useNavigation();
   const [original] = useState(initial);
-  const [draft, setDraft] = useState(original);
+  const [draft, setDraft] = useState(kept ?? original);
+  const [resumed, setResumed] = useState(!!kept);
   const [stage, setStage] = useState<'writing' | 'refused' | 'saved'>('writing');
   const change = (fields: Partial<SpotDraft>) => setDraft((before) => ({ ...before, ...fields }));
   const problems = problemsWith(draft);
 
-  useAskBeforeLeaving(stage !== 'saved' && JSON.stringify(draft) !== JSON.stringify(original));
+  const unsaved = stage !== 'saved' && JSON.stringify(draft) !== JSON.stringify(original);
+  useEffect(() => {
+    background.run(() => spots.drafts.keep(spotId, unsaved ? draft : null));
+  }, [background, spots, spotId, unsaved, draft]);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!(await askToDiscard())) return;
+    background.run(() => spots.drafts.keep(spotId, null));
+    navigation.dispatch(data.action);
+  });
   useEffect(() => {
     if (stage === 'saved') goBack();
   }, [stage]);
@@ -88,14 +100,27 @@ export function SpotEditor({ title, initial, save }: Props) {
     setStage('saved');
   });
 
+  async function startAfresh() {
+    if (!(await askToDiscard())) return;
+    setDraft(original);
+    setResumed(false);
+  }
+
   return (
     <ProGate feature="spots">
       <Screen
-        title={title}
+        title={titleOf(spotId)}
         footer={
           <Button label="Save" busy={submit.busy || stage === 'saved'} onPress={submit.run} />
         }
       >
+        {resumed && (
+          <Banner
+            icon="pencil"
+            title="You hadn’t saved this yet"
+            action={{ label: 'Start afresh', onPress: () => void startAfresh() }}
+          />
+        )}
         <TextField
           label="Title"
           placeholder="The bench with the view"
@@ -116,10 +141,25 @@ export function SpotEditor({ title, initial, save }: Props) {
         />
         <PhotoField uri={draft.photoUri} onChange={(photoUri) => change({ photoUri })} />
         <Section footnote="Tap the map to move the pin.">
-          <SpotMap at={draft} onMove={change} />
+          <SpotMap key={String(resumed)} at={draft} onMove={change} />
         </Section>
       </Screen>
     </ProGate>
+  );
+}
+
+export function SpotEditor(props: Props) {
+  const { drafts } = useFeatures().spots;
+  const kept = useQuery({
+    queryKey: ['spot draft', props.spotId],
+    queryFn: () => drafts.read(props.spotId),
+    gcTime: 0,
+  });
+  if (!kept.isPending) return <Form {...props} kept={kept.data ?? null} />;
+  return (
+    <Screen title={titleOf(props.spotId)}>
+      <Loading />
+    </Screen>
   );
 }
 

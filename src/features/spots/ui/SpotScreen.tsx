@@ -16,13 +16,13 @@ import { ProGate } from '../../pro/ui/ProGate';
 import { RenewBanner } from '../../pro/ui/RenewBanner';
 import { useDayOf } from '../../pro/ui/useDayOf';
 import { useIsPro } from '../../pro/ui/useIsPro';
-import type { Spot } from '../spot';
+import type { OpenedSpot } from '../spots';
 import { useSpot } from './queries';
 import { SpotEditor } from './SpotEditor';
 import { SpotMap } from './SpotMap';
 import { SpotPicture } from './SpotPicture';
 
-function Details({ spot }: { spot: Spot & { photoUri: string | null } }) {
+function Details({ spot }: { spot: OpenedSpot }) {
   const { spots } = useFeatures();
   const dayOf = useDayOf();
   const { lat, lon } = spot;
@@ -106,7 +106,7 @@ export function EditSpotScreen() {
   const { title, note, photoUri, lat, lon } = spot;
   const initial = { title, note: note ?? '', photoUri, lat, lon };
   return (
-    <SpotEditor title="Edit spot" initial={initial} save={(draft) => spots.edit(spot, draft)} />
+    <SpotEditor spotId={spot.id} initial={initial} save={(draft) => spots.edit(spot, draft)} />
   );
 }
 

@@ -9,14 +9,7 @@ export function useSpotCount() {
 
 export function useSpot(id: string) {
   const { spots } = useFeatures();
-  return useStored({
-    key: ['spots', 'one', id],
-    topics,
-    async read() {
-      const spot = await spots.get(id);
-      return spot && { ...spot, photoUri: await spots.photoUri(spot) };
-    },
-  });
+  return useStored({ key: ['spots', 'one', id], topics, read: () => spots.open(id) });
 }
 
 export function usePhotoUri(spot: Spot) {
