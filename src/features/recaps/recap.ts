@@ -8,6 +8,8 @@ import type { Walk } from '../walks/walk';
 
 /** Walks further apart than this would shrink each other to dots on one map. */
 const PLACE_RADIUS_M = 7000;
+/** Nearer than this to a more walked place, a place is an outing from there, not a trip. */
+const TRIP_M = 100_000;
 
 export type RecapPeriod = 'month' | 'year';
 
@@ -30,8 +32,9 @@ export interface Recap extends Disclosure {
   period: RecapPeriod;
   dates: DateRange;
   totals: Tally;
-  /** Most walked first, like `places`. */
+  /** Most walked first. */
   towns: string[];
+  /** Home, then the trips, then the outings from either. */
   places: Place[];
   photos: MediaItem[];
 }
@@ -84,13 +87,17 @@ export function groupIntoPlaces(
     // It drifts to where most walks are, so a first walk on the outskirts doesn't split a town.
     group.centre = between(group.centre, centre, 1 / group.walks.length);
   }
-  return groups
-    .sort((a, b) => distanceOf(b.walks) - distanceOf(a.walks))
-    .map((group) => ({
-      name: townNames.get(rankTowns(group.walks)[0] ?? '') ?? '',
-      bounds: boundsOf(group.corners)!,
-      walks: group.walks,
-    }));
+  groups.sort((a, b) => distanceOf(b.walks) - distanceOf(a.walks));
+  // Or the suburbs would crowd a weekend abroad off the poster.
+  const apart = groups.filter(
+    ({ centre }, index) =>
+      groups.findIndex((other) => greatCircleM(other.centre, centre) < TRIP_M) === index,
+  );
+  return [...new Set([...apart, ...groups])].map((group) => ({
+    name: townNames.get(rankTowns(group.walks)[0] ?? '') ?? '',
+    bounds: boundsOf(group.corners)!,
+    walks: group.walks,
+  }));
 }
 
 /** Photos spread over the period, from different walks while there are enough of those. */

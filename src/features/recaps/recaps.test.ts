@@ -6,7 +6,9 @@ import {
   shifted,
   straightRoute,
 } from '../../../test/support/createTestWalker';
+import { createProWalker } from '../../../test/support/proWalker';
 import { lonSpan } from '../../geo/coordinates';
+import { writeWhole } from '../../services/files';
 import { lengthM } from '../sharing/trace';
 import { bestDay } from './recap';
 import { frameCount, scenes, VIDEO } from './storyboard';
@@ -53,7 +55,7 @@ test('a video lasts 10 to 20 s and counts up to the totals, from no shown place 
   const walker = await createTestWalker({ now: NOW });
   await walker.importWalk(loopRoute({ sideM: 70 }), { startedAt: Date.parse('2026-01-05') });
 
-  for (let trips = 0; trips <= 7; trips++) {
+  for (let trips = 0; trips <= 10; trips++) {
     const recap = await walker.features.recaps.read('year', '2026-01-01', HIDDEN);
     expect(recap.places).toHaveLength(trips);
     const counted = [];
@@ -70,8 +72,46 @@ test('a video lasts 10 to 20 s and counts up to the totals, from no shown place 
     expect(Math.abs(counted.length / VIDEO.fps - 15)).toBeLessThanOrEqual(5);
     expect(counted).toEqual([...counted].sort((a, b) => a - b));
     expect(counted.at(-1)).toBe(Math.round(recap.totals.distanceM));
-    await walkOn(walker, `2026-0${trips + 2}-10`, shifted(HOME, 0, -50_000 * (trips + 1)));
+    await walkOn(walker, `2026-02-${trips + 10}`, shifted(HOME, 0, -50_000 * (trips + 1)));
   }
+});
+
+test('a short trip abroad comes before long outings near home, also across ±180°', async () => {
+  const walker = await createTestWalker({ now: NOW });
+  await walkOn(walker, '2026-05-01T10:00Z', HOME, 2000);
+  await walkOn(walker, '2026-05-02T10:00Z', shifted(HOME, 0, 20_000), 1800);
+  const fiji = await walkOn(walker, '2026-05-09T01:00Z', { lat: -16.8, lon: 179.994 }, 1200);
+  const { places } = await walker.features.recaps.read('year', '2026-01-01', HIDDEN);
+  expect(places[1].walks[0].walk.id).toBe(fiji.id);
+  expect(lonSpan(places[1].bounds)).toBeLessThan(0.02);
+});
+
+test('a video waits while the app is away, and begins again if that broke the encoder', async () => {
+  const written = [];
+  const videoEncoder = {
+    begin: async () => ({
+      async addFrame() {
+        if (written.push('frame') === 1) walker.world.foreground.set(false);
+        if (written.length === 2) throw new Error('Operation Interrupted');
+      },
+      finish: () => writeWhole(walker.features.files, 'cache', 'recap.mp4', new Uint8Array(1)),
+      cancel: async () => void written.push('cancel'),
+    }),
+  };
+  const walker = await createProWalker({ now: NOW, services: () => ({ videoEncoder }) });
+  const { recaps } = walker.features;
+  await walkOn(walker, '2026-05-09T08:00Z');
+  const recap = await recaps.read('month', '2026-05-01', HIDDEN);
+  const exported = recaps.exportVideo(recap, async (_pause, addFrame) => {
+    for (let frame = 0; frame < 3; frame++) await addFrame(new Uint8Array());
+  });
+  await new Promise((resolve) => setImmediate(resolve));
+  expect(written).toEqual(['frame']);
+
+  walker.world.foreground.set(true);
+  await exported;
+  expect(written).toEqual(['frame', 'frame', 'cancel', 'frame', 'frame', 'frame']);
+  expect(walker.standIns.outbox.items.get()).toHaveLength(1);
 });
 
 test('an export needs Pro and a walk, and a cancelled video is thrown away', async () => {

@@ -2,7 +2,8 @@ import type { Work } from '../../live/job';
 import { writeWhole, type Files } from '../../services/files';
 import { canSeePhotos } from '../../services/photoLibrary';
 import type { SharedFile, ShareSheet } from '../../services/shareSheet';
-import type { VideoEncoder } from '../../services/videoEncoder';
+import type { Lifecycle } from '../../services/system';
+import type { VideoEncoder, VideoWriter } from '../../services/videoEncoder';
 import { periodAround, type LocalDate } from '../../time/localDate';
 import type { Media } from '../media/media';
 import type { Pro } from '../pro/pro';
@@ -28,6 +29,7 @@ const PHOTOS = 3;
 interface Deps {
   files: Files;
   eraser: Eraser;
+  lifecycle: Lifecycle;
   shareSheet: ShareSheet;
   videoEncoder?: VideoEncoder;
   walks: WalkStore;
@@ -41,17 +43,64 @@ const fileStem = ({ period, dates }: Recap) =>
   `recap-${dates.from.slice(0, period === 'year' ? 4 : 7)}`;
 
 type Pause = Work['checkpoint'];
+/** Hands over each frame before it draws the next, so only one is ever held. */
+type DrawFrames = (pause: Pause, addFrame: VideoWriter['addFrame']) => Promise<void>;
 
 export type Recaps = ReturnType<typeof createRecaps>;
 
 export function createRecaps(deps: Deps) {
   const { files, videoEncoder, walks, towns, media, sharing, pro } = deps;
+  const { foreground } = deps.lifecycle;
   const job = createShareJob(deps);
+
+  /** A checkpoint that also waits until the app is on screen. */
+  async function onScreen({ signal, checkpoint }: Work) {
+    await checkpoint();
+    if (foreground.get()) return;
+    let stop = () => {};
+    await new Promise((resolve) => {
+      stop = foreground.subscribe(resolve);
+      signal.addEventListener('abort', resolve);
+    });
+    stop();
+    await checkpoint();
+  }
 
   async function exportOne(recap: Recap, make: (work: Work) => Promise<SharedFile>) {
     pro.require();
     if (recap.walks.length === 0) throw new Error('A recap needs at least one walk.');
-    await job.share(async (work) => [await make(work)]);
+    await job.share(async (work) => {
+      const file = await make({ ...work, checkpoint: () => onScreen(work) });
+      await onScreen(work);
+      return [file];
+    });
+  }
+
+  /** iOS ends its encoder when the app leaves the screen, so the video then begins again. */
+  async function encode(recap: Recap, drawFrames: DrawFrames, work: Work): Promise<SharedFile> {
+    if (!videoEncoder) throw new Error('This phone can’t make videos.');
+    const name = `${fileStem(recap)}.mp4`;
+    const writer = await videoEncoder.begin(name, VIDEO);
+    const total = frameCount(recap);
+    let done = 0;
+    let wasAway = !foreground.get();
+    const stopWatching = foreground.subscribe(() => (wasAway = true));
+    try {
+      await drawFrames(work.checkpoint, async (pixels) => {
+        await writer.addFrame(pixels);
+        // Each report draws the screen again, which costs more than a frame does.
+        if (++done % 6 === 0) work.report(done, total);
+        await work.checkpoint();
+      });
+      return { uri: await writer.finish(), name, mimeType: 'video/mp4' };
+    } catch (error) {
+      await writer.cancel();
+      if (!wasAway) throw error;
+    } finally {
+      stopWatching();
+    }
+    await work.checkpoint();
+    return encode(recap, drawFrames, work);
   }
 
   return {
@@ -91,29 +140,7 @@ export function createRecaps(deps: Deps) {
         return { uri, name, mimeType: 'image/png' };
       }),
 
-    /** `drawFrames` hands over each frame before it draws the next, so only one is ever held. */
-    exportVideo: (
-      recap: Recap,
-      drawFrames: (pause: Pause, addFrame: (pixels: Uint8Array) => Promise<void>) => Promise<void>,
-    ) =>
-      exportOne(recap, async ({ report, checkpoint }) => {
-        if (!videoEncoder) throw new Error('This phone can’t make videos.');
-        const name = `${fileStem(recap)}.mp4`;
-        const writer = await videoEncoder.begin(name, VIDEO);
-        const total = frameCount(recap);
-        let done = 0;
-        try {
-          await drawFrames(checkpoint, async (pixels) => {
-            await writer.addFrame(pixels);
-            // Each report draws the screen again, which costs more than a frame does.
-            if (++done % 6 === 0) report(done, total);
-            await checkpoint();
-          });
-          return { uri: await writer.finish(), name, mimeType: 'video/mp4' };
-        } catch (error) {
-          await writer.cancel();
-          throw error;
-        }
-      }),
+    exportVideo: (recap: Recap, drawFrames: DrawFrames) =>
+      exportOne(recap, (work) => encode(recap, drawFrames, work)),
   };
 }

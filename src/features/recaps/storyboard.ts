@@ -6,12 +6,15 @@ import { addToTally, emptyTally, type Place, type Recap, type Tally } from './re
 export const VIDEO = { width: 1080, height: 1920, fps: 24, bitsPerSecond: 6_000_000 };
 
 /** The home map, and the trips beside it. */
-export const FRAMED_PLACES = 5;
+export const FRAMED_PLACES = 9;
+const UNHURRIED_PLACES = 5;
 
 /** Seconds of walking, and then of rest. They add up to between 10 and 20. */
 const PACES = {
   home: { walkS: 7, restS: 0.5 },
   trip: { walkS: 1.25, restS: 0.75 },
+  briskHome: { walkS: 5, restS: 0.5 },
+  briskTrip: { walkS: 0.875, restS: 0.5 },
   finale: { walkS: 0.75, restS: 2.25 },
   finaleAlone: { walkS: 7, restS: 3.5 },
 };
@@ -71,10 +74,12 @@ export function scenes(recap: Recap) {
   const framed = recap.places.slice(0, FRAMED_PLACES);
   const played = new Set(framed.flatMap(({ walks }) => walks));
   const others = recap.walks.filter((walk) => !played.has(walk));
+  const [home, trip] =
+    framed.length > UNHURRIED_PLACES
+      ? [PACES.briskHome, PACES.briskTrip]
+      : [PACES.home, PACES.trip];
   return [
-    ...framed.map((place, index) =>
-      scene(place, place.walks, index === 0 ? PACES.home : PACES.trip),
-    ),
+    ...framed.map((place, index) => scene(place, place.walks, index === 0 ? home : trip)),
     scene(null, others, framed.length > 0 ? PACES.finale : PACES.finaleAlone),
   ];
 }

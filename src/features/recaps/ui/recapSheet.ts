@@ -53,8 +53,9 @@ export interface RecapDrawing extends Style {
   pause: () => Promise<void>;
 }
 
-/** By the number of trips. */
+/** By the number of trips. More trips than these take two columns. */
 const TRIP_WIDTHS = [0, 280, 260, 208, 176];
+const PAIRED_TRIP_WIDTH = 152;
 const GAP = 20;
 const NAMED_TOWNS = 5;
 
@@ -158,25 +159,28 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
     }
   }
 
-  /** Each place has a map at its own scale: home large, and the trips in a column beside it. */
+  /** Each place has a map at its own scale: home large, and the trips beside it. */
   async function drawPlaces() {
     const [home, ...trips] = recap.places.slice(0, FRAMED_PLACES);
     const { stage, captionSize } = layout;
-    const tripWidth = TRIP_WIDTHS[trips.length] ?? 0;
-    const width = trips.length > 0 ? COLUMN - tripWidth - GAP : COLUMN;
+    const tripWidth = TRIP_WIDTHS[trips.length] ?? PAIRED_TRIP_WIDTH;
+    const columns = Math.ceil(trips.length / (TRIP_WIDTHS.length - 1));
+    const width = COLUMN - columns * (tripWidth + GAP);
     const map = await drawPlace(home, { ...stage, width });
     if (home) drawCaption(pen, drawing, map, home.name, captionSize);
 
     const label = captionSize * 2.25;
-    const pitch = (stage.height + label) / trips.length;
+    const pitch = (stage.height + label) / Math.ceil(trips.length / columns);
     for (const [index, trip] of trips.entries()) {
-      const [top, bottom] = [index, index + 1].map(
+      const row = Math.floor(index / columns);
+      const [top, bottom] = [row, row + 1].map(
         (edge) => stage.y + 2 * Math.round((edge * pitch) / 2),
       ) as [number, number];
+      const x = stage.x + width + GAP + (index % columns) * (tripWidth + GAP);
       const box = {
-        x: RIGHT - tripWidth,
+        x,
         y: top,
-        width: tripWidth,
+        width: index === trips.length - 1 ? RIGHT - x : tripWidth,
         height: bottom - top - label,
       };
       await drawPlace(trip, box);
@@ -185,7 +189,7 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
         size: captionSize * 0.78,
         minSize: 15,
         color: look.text,
-        maxWidth: tripWidth,
+        maxWidth: box.width,
       } as const;
       pen.text(trip.name, { x: box.x, y: bottom - label + captionSize * 0.9 }, lettering);
     }
