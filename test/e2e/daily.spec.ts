@@ -56,7 +56,11 @@ test('Acceptance 8: weather appears on reconnecting, beside steps and heart rate
   await expect(app.getByRole('button', { name: 'Finish' })).toBeVisible();
   await sim.walk(120);
   await expect(app.getByRole('group', { name: /^Steps: 1[56]\d$/ })).toBeVisible();
+  await sim.advance(HOUR_MS);
+  await expect(page.getByRole('log', { name: 'Notifications' })).toContainText('Still walking?');
   await app.getByRole('button', { name: 'Finish' }).click();
+  await app.getByRole('button', { name: 'End where I stopped' }).click();
+  await expect(app.getByRole('group', { name: /^Duration: 1:\d\d$/ })).toBeVisible();
   await expect(app.getByText('Waiting for connection')).toBeVisible();
 
   await (await sim.section('Weather service')).getByRole('combobox').selectOption('Rain');

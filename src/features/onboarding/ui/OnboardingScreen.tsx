@@ -19,7 +19,7 @@ const PAGES: Record<
     icon: 'locate',
     title: 'Every walk\nclears the fog',
     reason:
-      'Your location lifts it as you go, even from your pocket. There is no account, and your walks stay with you.',
+      'Your location lifts it as you go, even from your pocket. No account: your walks stay yours.',
     allow: 'Allow location',
   },
   motion: {

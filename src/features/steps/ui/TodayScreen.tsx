@@ -92,7 +92,7 @@ function WeekCard({ week }: { week: readonly DaySteps[] }) {
   return (
     <Section
       title="Last 7 days"
-      footnote={`You reached the dashed line, your goal, on ${counted(reached, 'day')}.`}
+      footnote={`The dashed line is your goal.${reached ? ` You reached it on ${counted(reached, 'day')}.` : ''}`}
       padded
     >
       <WeekChart week={week} goal={stepGoal} />
