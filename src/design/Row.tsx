@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Icon, IconTile } from './Icon';
 import type { IconName } from './iconPaths';
-import type { Tone } from './palette';
+import { withAlpha, type Tone } from './palette';
 import { Text } from './Text';
 import { space, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -93,7 +93,8 @@ type SwitchRowProps = Pick<Props, 'title' | 'detail' | 'icon' | 'tone' | 'disabl
 const WHITE_THUMB = { activeThumbColor: '#FFFFFF' };
 
 export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
-  const trackColor = { true: useColors().accent };
+  const { accent, secondary } = useColors();
+  const trackColor = { true: accent, false: withAlpha(secondary, 0.4) };
   return (
     <Row
       {...row}
