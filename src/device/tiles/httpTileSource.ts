@@ -6,8 +6,8 @@ export function httpTileSource(request: typeof fetch, address: string): TileSour
   return {
     addressFor: () => address,
     async get(url, signal) {
-      // No cookies, with which a server could tie one download to another.
-      const reply = await request(url, { signal, credentials: 'omit' });
+      // A cookie could tie one download to another, and a redirect tell a host that wasn't named.
+      const reply = await request(url, { signal, credentials: 'omit', redirect: 'error' });
       return {
         status: reply.status,
         bytes: new Uint8Array(await reply.arrayBuffer()),
