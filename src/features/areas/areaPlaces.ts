@@ -1,7 +1,8 @@
 import { insertRows } from '../../db/insertRows';
 import type { LatLon } from '../../geo/coordinates';
+import { createPacer } from '../../live/job';
 import type { Sql } from '../../services/sql';
-import { nameKey, withoutDuplicates, type Place } from '../discoveries/place';
+import { createPlaceSet, nameKey, withoutDuplicates, type Place } from '../discoveries/place';
 import { reachablePlaces, type Candidate } from '../discoveries/placeRules';
 import type { TileContent } from './readTile';
 import { tileAt, tilesAround, toLatLon, type Square, type TileId } from './tileGrid';
@@ -12,18 +13,27 @@ const stableId = ({ category, name, lat, lon }: Place) =>
 
 /** The places of each tile, and the trails, which take several tiles to recognise. */
 export async function placesOfArea(tiles: ReadonlyMap<TileId, TileContent>): Promise<Place[]> {
+  const pace = createPacer();
   const paths: Candidate[] = [];
   for (const [tile, { ways }] of tiles) {
     for (const { name, line } of ways.filter((way) => way.offRoad)) {
       const shape = [line.map((point) => toLatLon(tile, point))];
       paths.push({ id: `path/${paths.length}`, name, category: 'trail', shape });
     }
+    await pace();
   }
-  const places = [...tiles.values()].flatMap((content) => content.places);
   const trails = await reachablePlaces(paths, []);
-  return withoutDuplicates(
-    [...places, ...trails].map((place) => ({ ...place, id: stableId(place) })),
-  );
+
+  const seen = createPlaceSet();
+  const places: Place[] = [];
+  for (const found of [...[...tiles.values()].flatMap((content) => content.places), ...trails]) {
+    await pace();
+    const place = { ...found, id: stableId(found) };
+    if (seen.find(place)) continue;
+    seen.add(place);
+    places.push(place);
+  }
+  return places;
 }
 
 /** Replaces what an area holds in the given tiles. */

@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/createTestWalker';
 import { createLive } from '../../live/live';
 import { TIMEOUT_MS } from './tileClient';
+import { tileAt, tileId } from './tileGrid';
 
 const AREA_TILES = 36;
 
@@ -122,13 +123,26 @@ test('a refresh keeps the ids of places, and a tile that comes back empty loses 
   const revision = await areas.revision();
 
   const whole = server.read;
-  server.read = async (x, y) => (x === 8795 ? null : whole(x, y));
+  server.read = async (x, y) => (x >= 8795 ? null : whole(x, y));
   expect(await get()).toMatchObject({ status: 'done' });
   expect([await areas.placesNear(HOME, 2000), await storedRows()]).toEqual(before);
   server.read = whole;
   await get();
   expect([await areas.placesNear(HOME, 2000), await storedRows()]).toEqual(before);
   expect(await areas.revision()).not.toBe(revision);
+});
+
+test('an empty tile amid streets is no sea: it stops the download, and Resume asks for it alone', async () => {
+  const { server, source, get, storedRows } = await setUp();
+  const whole = server.read;
+  server.read = async (x, y) => (tileId(x, y) === tileAt(HOME) ? null : whole(x, y));
+  expect((await get()).error.message).toMatch(/is missing part/);
+  expect(await storedRows()).toBe(0);
+
+  server.read = whole;
+  source.requests.set([]);
+  expect(await get()).toMatchObject({ status: 'done' });
+  expect(source.requests.get()).toHaveLength(2);
 });
 
 test.each([
@@ -232,4 +246,12 @@ test('the Map offers an area in each town until it has an answer', async () => {
   expect(await offers()).toEqual([false, true]);
   await get();
   expect(await offers()).toEqual([false, false]);
+});
+
+test('an area covers the ground just past its square, where the next area can still be got', async () => {
+  const { walker, get } = await setUp();
+  const eastOfHome = (metres) => walker.features.areas.at(shifted(HOME, metres, 0));
+  await get();
+  expect(await eastOfHome(1000)).toMatchObject({ stored: false, covered: true });
+  expect(await eastOfHome(3000)).toMatchObject({ stored: false, covered: false });
 });

@@ -6,7 +6,8 @@ import type { Eraser } from '../settings/eraser';
 import type { Region, Towns } from '../towns/towns';
 import { placesNear, placesOfArea } from './areaPlaces';
 import { createAreaStore, type AreaRef, type AreaStoreDeps } from './areaStore';
-import { createTileClient, hostOf, type TileClientDeps } from './tileClient';
+import { isHole } from './holes';
+import { createTileClient, hostOf, partMissing, type TileClientDeps } from './tileClient';
 import {
   areaBounds,
   areaTiles,
@@ -15,6 +16,7 @@ import {
   SQUARE_TILES,
   squareAt,
   TILE_UNITS,
+  tileAt,
   tilesAround,
   type Square,
 } from './tileGrid';
@@ -57,7 +59,7 @@ export function createAreas(deps: Deps) {
     report(done, steps);
     const missing = all.filter((tile) => !held.has(tile));
     await client.fetchTiles(template, missing, signal, async (tile, content) => {
-      // Servers send empty tiles for the sea, but also by mistake, so one never replaces anything.
+      // An empty tile may be the server's mistake, so it replaces nothing and Resume asks again.
       if (content) {
         await store.hold(tile, content);
         held.set(tile, content);
@@ -68,6 +70,7 @@ export function createAreas(deps: Deps) {
     const tiles = new Map([...held].sort(([a], [b]) => a - b));
     if ([...tiles.values()].every(({ ways, places }) => ways.length + places.length === 0))
       throw new Error('The map has no named streets or places here.');
+    if (all.some((tile) => !tiles.has(tile) && isHole(tile, tiles))) throw partMissing(template);
     await store.save(area, tiles, await placesOfArea(tiles), checkpoint);
     return area;
   }
@@ -81,18 +84,24 @@ export function createAreas(deps: Deps) {
   async function at(point: LatLon) {
     const square = squareAt(point);
     const stored = await store.find(square);
-    if (stored) return { area: stored, stored: true, offer: false };
+    if (stored) return { area: stored, stored: true, covered: true, offer: false };
     const { region, inside } = await towns.at(point);
-    const taken = (await store.list()).some((other) => other.name === region.name);
+    const others = await store.list();
+    const taken = others.some((other) => other.name === region.name);
     const name = taken ? nameWithPart(square, region) : region.name;
     const area: AreaRef = { square, name, regionKey: region.key };
-    return { area, stored: false, offer: inside && !(await store.isSettled(region.key)) };
+    const covered = others.some((other) => areaTiles(other.square).includes(tileAt(point)));
+    const offer = inside && !covered && !(await store.isSettled(region.key));
+    return { area, stored: false, covered, offer };
   }
 
   const { onTiles, revision, list, unfinished, settleOffer } = store;
   return {
     ...{ onTiles, revision, list, unfinished, settleOffer },
-    /** The area for a point, whether it is stored, and whether the Map should offer it unasked. */
+    /**
+     * A point's own area, whether that is `stored`, whether the point is `covered` by it or by a
+     * neighbour's margin, and whether the Map should `offer` it unasked.
+     */
     at,
     /** Whether a point's own area is stored, or others hold all the ground around it. */
     async covers(point: LatLon, radiusM: number) {

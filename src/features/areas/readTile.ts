@@ -2,9 +2,9 @@ import { clipPolyline } from 'lineclip';
 import { createPacer } from '../../live/job';
 import type { Category, Place } from '../discoveries/place';
 import { reachablePlaces, type Candidate } from '../discoveries/placeRules';
-import { indexWays } from '../discoveries/wayIndex';
+import { indexWays, type Line } from '../discoveries/wayIndex';
 import { metresPerUnit, TILE_UNITS, toLatLon, type TileId, type TilePoint } from './tileGrid';
-import { lengthOf, stepEnds, stretchesOf, type TileLine } from './tileLines';
+import { lengthOf, runsOf, stepEnds, stretchesOf, type TileLine } from './tileLines';
 import { openTile, type FeaturesOf, type Tags } from './vectorTile';
 
 export interface NamedWay {
@@ -32,6 +32,8 @@ const PARKS = oneOf('park garden');
 const LANDMARKS = oneOf('attraction museum castle monument place_of_worship zoo peak volcano');
 
 const CHECK_EVERY_M = 10;
+/** Fewer open checks in a row, beside barred ones, are only another way crossing or joining. */
+const FEWEST_OPEN_CHECKS = 3;
 /** Two layers that draw the same way simplify it apart by no more than this. */
 const SAME_WAY_M = 2;
 /** Short of the far edges, so that a way along one belongs to the next tile alone. */
@@ -42,8 +44,8 @@ const isWalkway = (tags: Tags) =>
 
 function isBarred(tags: Tags): boolean {
   if (FOOT_ALLOWED.has(tags.foot)) return false;
-  const roadTunnel = tags.brunnel === 'tunnel' && MAIN_ROADS.has(tags.class);
-  return FOOT_BARRED.has(tags.foot) || tags.access === 'no' || !!tags.expressway || roadTunnel;
+  const forCars = MAIN_ROADS.has(tags.class) && (tags.brunnel === 'tunnel' || !!tags.ramp);
+  return FOOT_BARRED.has(tags.foot) || tags.access === 'no' || !!tags.expressway || forCars;
 }
 
 function categoryOf(tags: Tags): Category | null {
@@ -53,10 +55,11 @@ function categoryOf(tags: Tags): Category | null {
 
 const nameOf = (tags: Tags) => String(tags.name ?? tags['name:latin'] ?? '').trim();
 
-function candidatesIn(featuresOf: FeaturesOf, tile: TileId): Candidate[] {
+async function candidatesIn(featuresOf: FeaturesOf, tile: TileId, pace: () => Promise<void>) {
   const candidates: Candidate[] = [];
   for (const layer of ['poi', 'mountain_peak', 'park']) {
     for (const { tags, lines } of featuresOf(layer, 'point')) {
+      await pace();
       const category = layer === 'park' ? 'park' : categoryOf(tags);
       if (!category) continue;
       for (const point of lines().flat()) {
@@ -80,12 +83,15 @@ export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileCon
   const featuresOf = openTile(bytes);
   const onEarth = (line: TileLine) => line.map((point) => toLatLon(tile, point));
 
-  const walkways = featuresOf('transportation', 'line').filter(({ tags }) => isWalkway(tags));
-  const linesWhere = (barred: boolean) =>
-    walkways.flatMap(({ tags, lines }) => (isBarred(tags) === barred ? lines().map(onEarth) : []));
-  const open = linesWhere(false);
-  await pace();
-  const [nearOpen, nearBarred] = [indexWays(open), indexWays(linesWhere(true))];
+  const [open, barred]: [Line[], Line[]] = [[], []];
+  for (const { tags, lines } of featuresOf('transportation', 'line')) {
+    // One feature may hold every footpath of the tile.
+    for (const line of isWalkway(tags) ? lines() : []) {
+      (isBarred(tags) ? barred : open).push(onEarth(line));
+      await pace();
+    }
+  }
+  const [nearOpen, nearBarred] = [indexWays(open), indexWays(barred)];
 
   // Names and access are in different layers, which only their geometry connects.
   function openStretches(line: TileLine) {
@@ -94,16 +100,14 @@ export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileCon
     const flags = onEarth(middles.map(({ point }) => point)).map(
       (point) => !nearBarred(point, SAME_WAY_M) || !!nearOpen(point, SAME_WAY_M),
     );
-    // A single open step amid barred ones is only another way crossing.
-    const isAlone = (i: number) => count > 1 && !flags[i - 1] && !flags[i + 1];
-    return stretchesOf(
-      line,
-      flags.map((isOpen, i) => isOpen && !isAlone(i)),
-    );
+    for (const [from, to] of runsOf(flags))
+      if (to - from < Math.min(count, FEWEST_OPEN_CHECKS)) flags.fill(false, from, to);
+    return stretchesOf(line, flags);
   }
 
   const ways: NamedWay[] = [];
   for (const { tags, lines } of featuresOf('transportation_name', 'line')) {
+    await pace();
     const name = nameOf(tags);
     if (!name || !isWalkway(tags)) continue;
     const offRoad =
@@ -113,7 +117,6 @@ export async function readTile(tile: TileId, bytes: Uint8Array): Promise<TileCon
       const line = stretch.map(([x, y]): TilePoint => [Math.round(x), Math.round(y)]);
       if (lengthOf(line) > 0) ways.push({ name, offRoad, line });
     }
-    await pace();
   }
-  return { ways, places: await reachablePlaces(candidatesIn(featuresOf, tile), open) };
+  return { ways, places: await reachablePlaces(await candidatesIn(featuresOf, tile, pace), open) };
 }

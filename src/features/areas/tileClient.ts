@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createQueue } from '../../live/queue';
 import type { Unsubscribe } from '../../live/signal';
 import type { Clock, Network } from '../../services/system';
 import type { TileReply, TileSource } from '../../services/tileSource';
@@ -22,9 +23,13 @@ export interface TileClientDeps {
 }
 
 export const hostOf = (url: string) => new URL(url).host;
+export const partMissing = (url: string) =>
+  new Error(`${hostOf(url)} is missing part of this area’s map.`);
 
 /** Asks the tile server, and turns each way of failing into words. It never retries by itself. */
 export function createTileClient({ tileSource, network, clock }: TileClientDeps) {
+  // Tiles read side by side would each take their slice of the same frame.
+  const inTurn = createQueue();
   let restUntil = 0;
 
   const busy = (host: string) =>
@@ -67,7 +72,7 @@ export function createTileClient({ tileSource, network, clock }: TileClientDeps)
     const reply = await send(url, signal);
     // Servers answer for open sea with no content, under either status.
     if (reply.status === 200 || reply.status === 204) return reply.bytes;
-    if (reply.status === 404) throw new Error(`${host} is missing part of this area’s map.`);
+    if (reply.status === 404) throw partMissing(url);
     if (reply.status !== 429 && reply.status !== 503)
       throw new Error(`${host} answered with error ${reply.status}.`);
     restAfter(reply);
@@ -105,7 +110,7 @@ export function createTileClient({ tileSource, network, clock }: TileClientDeps)
           .replace('{y}', `${tileY(tile)}`);
         const bytes = await get(url, signal);
         if (bytes.length === 0) return null;
-        return readTile(tile, bytes).catch((cause: unknown) => {
+        return inTurn(() => readTile(tile, bytes)).catch((cause: unknown) => {
           throw new Error(`${hostOf(url)} sent a damaged part of the map.`, { cause });
         });
       }

@@ -12,7 +12,8 @@ function linesOf(geometry, extent = 4096) {
       writer.writePackedVarint(4, geometry);
     });
   });
-  return openTile(writer.finish())('ways', 'line')[0].lines();
+  const [way] = openTile(writer.finish())('ways', 'line');
+  return way.lines();
 }
 
 const LINE = [9, 2, 2, 10, 20, 0];

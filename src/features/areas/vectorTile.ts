@@ -38,10 +38,12 @@ export function openTile(bytes: Uint8Array) {
     return lines.map((line) => line.map(({ x, y }) => [x * scale, y * scale]));
   }
 
-  return (layerName: string, kind: keyof typeof TYPES) => {
+  return function* featuresOf(layerName: string, kind: keyof typeof TYPES) {
     const layer = layers[layerName];
-    return Array.from({ length: layer?.length ?? 0 }, (_, i) => layer!.feature(i))
-      .filter(({ type }) => type === TYPES[kind])
-      .map((feature) => ({ tags: feature.properties as Tags, lines: () => linesOf(feature) }));
+    for (let i = 0; layer && i < layer.length; i++) {
+      const feature = layer.feature(i);
+      if (feature.type === TYPES[kind])
+        yield { tags: feature.properties as Tags, lines: () => linesOf(feature) };
+    }
   };
 }

@@ -6,7 +6,7 @@ import { nameKey } from '../discoveries/place';
 import { groupBy, joinPieces, stepCount, type Piece } from './street';
 import { pieceNumber, readPieces, writePieces, writeStreets } from './streetRows';
 
-const NAMES_AT_ONCE = 50;
+const NAMES_AT_ONCE = 20;
 
 function toPiece(tile: TileId, index: number, { name, line }: NamedWay): Piece {
   const piece = pieceNumber(tile, index);
@@ -48,8 +48,13 @@ export async function layStreets(sql: Sql, tiles: ReadonlyMap<TileId, readonly N
     const kept = await readPieces(sql, 'nameKey', some);
     await dropStreetsOf(kept);
     const all = [...kept, ...some.flatMap((name) => addedByName.get(name) ?? [])];
-    const joined = [...groupBy(all, (piece) => piece.nameKey).values()].flatMap(joinPieces).flat();
+    const joined: Piece[] = [];
+    for (const namesakes of groupBy(all, (piece) => piece.nameKey).values()) {
+      joined.push(...joinPieces(namesakes).flat());
+      await pace();
+    }
     await writePieces(sql, joined);
+    await pace();
     await writeStreets(sql, joined);
   }
   return added.map((pieces) => pieces[0]!.tile);

@@ -49,8 +49,10 @@ export function followWalks({
     const walk = await walks.get(walkId, tx);
     if (!walk) return [];
     const { lines } = await walks.track(walkId, tx);
+    const pace = createPacer();
     const passes: Pass[] = [];
     for (const [tile, footsteps] of footstepsByTile(samplesOf(lines).flat())) {
+      await pace();
       const match = await matchers(tile, async () =>
         createTileMatcher(await readPieces(tx, 'tile', [tile])),
       );

@@ -26,7 +26,7 @@ async function inTown(ways, { at = HOME, cloud = undefined, download = true } = 
   const tilesOf = (drawn) =>
     drawnTiles({
       transportation: drawn.map(({ name, ...way }) => way),
-      transportation_name: drawn.map(({ foot, access, brunnel, ...way }) => way),
+      transportation_name: drawn.map(({ foot, access, brunnel, ramp, ...way }) => way),
     });
   let read = tilesOf(ways);
   const walker = await createTestWalker({
@@ -73,9 +73,10 @@ test('only what can be walked is a street', async () => {
     Platform: { class: 'path', subclass: 'platform' },
     Bypass: { class: 'trunk', foot: 'no' },
     Tunnel: { class: 'primary', brunnel: 'tunnel' },
+    'Slip road': { class: 'trunk', ramp: 1 },
     Private: { access: 'no' },
     'No cars': { access: 'no', foot: 'yes' },
-    Steps: { class: 'path', subclass: 'steps' },
+    Steps: { class: 'path', subclass: 'steps', ramp: 1 },
     '': {},
   };
   const ways = Object.entries(kinds).map(([name, tags], i) => ({
@@ -84,6 +85,27 @@ test('only what can be walked is a street', async () => {
   }));
   const { left } = await inTown([...ways, street("O'Neill 通り", [105, -50], [105, 550])]);
   expect(await left()).toEqual(["O'Neill 通り 600", 'No cars 200', 'Steps 200']);
+});
+
+test('paths that cross a closed way at a slant leave no scraps of it', async () => {
+  const crossings = [100, 200, 300].map((x) => street('', [x - 50, -10], [x + 50, 10]));
+  const { left } = await inTown([
+    { ...street('Downhill run', [0, 0], [400, 0]), foot: 'no' },
+    street('High Street', [0, 100], [200, 100]),
+    ...crossings,
+  ]);
+  expect(await left()).toEqual(['High Street 200']);
+});
+
+test('a long street stays left out when the area at its far end is removed', async () => {
+  const { walker, getArea, left } = await inTown([street('Ring Road', [0, 9000], [0, 0])]);
+  const { areas, streets } = walker.features;
+  const farEnd = shifted(HOME, 0, 9000);
+  await getArea(farEnd);
+  const [{ name, point }] = await streets.nearestUnfinished(HOME, 1);
+  await streets.block({ name, ...point });
+  await areas.remove((await areas.at(farEnd)).area.square);
+  expect(await left()).toEqual([]);
 });
 
 test('a noisy walk finishes its street across a tile edge, and no street that it crosses or passes', async () => {

@@ -2,9 +2,10 @@ import { first } from '../../db/database';
 import { readMark, writeMark } from '../../db/marks';
 import type { LatLon } from '../../geo/coordinates';
 import { createPacer } from '../../live/job';
+import { createQueue } from '../../live/queue';
 import type { Areas } from '../areas/areas';
 import { tilesAround, toLatLon, type TileId } from '../areas/tileGrid';
-import type { TileLine } from '../areas/tileLines';
+import { stepEnds, type TileLine } from '../areas/tileLines';
 import type { WalkRef } from '../fog/fog';
 import { createBlocks, type BlockDeps } from './blocks';
 import { createHome, type HomeDeps } from './home';
@@ -23,6 +24,8 @@ type Deps = BlockDeps & HomeDeps & ProgressDeps & { areas: Pick<Areas, 'covers'>
 export interface NearbyStreet extends Street {
   /** To the nearest stretch that is left. */
   distanceM: number;
+  /** The middle of that stretch. An end may be redrawn, or lie in an area that is removed. */
+  point: LatLon;
 }
 
 export interface HomeGoal {
@@ -38,10 +41,13 @@ const onEarth = (tile: TileId, lines: readonly TileLine[]) =>
 /** Which named streets have been walked, in the stored areas. Its topic is 'streets'. */
 export function createStreets(deps: Deps) {
   const { db, changes, areas } = deps;
+  const pace = createPacer();
+  const inTurn = createQueue();
   followWalks(deps);
 
   /** A tile's pieces, each with its street, for the streets that count and meet the condition. */
   async function streetsIn(tile: TileId, condition = 'TRUE'): Promise<[Piece, Street][]> {
+    await pace();
     const rows = await db.all<Street & { piece: number }>(
       `SELECT piece, street, streets.name, lengthM, walkedM, finishedAt
        FROM streetPieces CROSS JOIN streets USING (street) WHERE tile = ? AND counts AND ${condition}`,
@@ -70,7 +76,6 @@ export function createStreets(deps: Deps) {
     },
 
     async nearestUnfinished(point: LatLon, limit: number): Promise<NearbyStreet[]> {
-      const pace = createPacer();
       const found = new Map<number, NearbyStreet>();
       const searched = new Set<TileId>();
       let nearest: NearbyStreet[] = [];
@@ -78,13 +83,13 @@ export function createStreets(deps: Deps) {
         for (const tile of tilesAround(point, radiusM).filter((each) => !searched.has(each))) {
           searched.add(tile);
           for (const [piece, street] of await unfinishedIn(tile)) {
-            const distanceM = Math.min(
-              ...unwalked(piece).map((line) => metresTo({ tile, line }, point)),
-            );
-            if (distanceM < (found.get(street.street)?.distanceM ?? Infinity))
-              found.set(street.street, { ...street, distanceM });
+            for (const line of unwalked(piece)) {
+              const distanceM = metresTo({ tile, line }, point);
+              if (distanceM >= (found.get(street.street)?.distanceM ?? Infinity)) continue;
+              const middle = toLatLon(tile, stepEnds(line, 2)[1]!.point);
+              found.set(street.street, { ...street, distanceM, point: middle });
+            }
           }
-          await pace();
         }
         nearest = [...found.values()].filter((street) => street.distanceM <= radiusM);
         if (nearest.length >= limit) break;
@@ -98,11 +103,12 @@ export function createStreets(deps: Deps) {
       return pieces.flatMap((piece) => onEarth(piece.tile, unwalked(piece)));
     },
 
-    /** What is left of every unfinished street in a tile, for drawing. */
-    async strokesIn(tile: TileId): Promise<LatLon[][]> {
-      const pieces = await unfinishedIn(tile);
-      return onEarth(tile, inFewStrokes(pieces.flatMap(([piece]) => unwalked(piece))));
-    },
+    /** What is left of a tile's unfinished streets. Tiles take turns, so that frames fit between. */
+    strokesIn: (tile: TileId) =>
+      inTurn(async () => {
+        const pieces = await unfinishedIn(tile);
+        return onEarth(tile, inFewStrokes(pieces.flatMap(([piece]) => unwalked(piece))));
+      }),
 
     finishedBy: ({ id, startedAt }: WalkRef) =>
       db.all<Street>(
