@@ -31,6 +31,7 @@ test('get an area, finish streets around home, leave one out, and remove the are
     await expect(app.getByRole('alert')).toContainText('sent a damaged part');
     await server.selectOption({ label: 'Answers' });
     await button('Resume').click();
+    await app.getByText(/^Neubrandenburg is ready/).waitFor();
     await aroundHome.waitFor();
     await sim.run(({ features }) => features.background.settled());
   });
@@ -59,7 +60,7 @@ test('get an area, finish streets around home, leave one out, and remove the are
 
   await test.step('the list leaves a street out, and shows another on the map', async () => {
     await aroundHome.click();
-    await button(/^Can’t be walked: /)
+    await button(/^Options for /)
       .first()
       .click();
     await button('Can’t be walked').click();
@@ -68,7 +69,7 @@ test('get an area, finish streets around home, leave one out, and remove the are
     await button(/left · .* away$/)
       .first()
       .click();
-    await expect(app.getByRole('status')).toContainText(/ · .* left/);
+    await expect(app.getByRole('status')).toContainText(/ · .*\sleft/);
     await button('Dismiss').click();
     await expect(aroundHome).toContainText(`of ${total - 1} streets`);
   });

@@ -7,12 +7,14 @@ import { useAction } from '../../../design/useAction';
 import { messageOf } from '../../../text/messageOf';
 import { useFeatures, useLive } from '../../../useFeatures';
 import type { AreaRef } from '../areaStore';
+import { useDownload } from './useDownload';
 
 /** A download's progress, or why it stopped. */
 export function AreaDownload({ area }: { area: AreaRef }) {
   const { areas } = useFeatures();
   const state = useLive(areas.download);
   const cancel = useAction(areas.cancel);
+  const resume = useAction(useDownload());
   if (state.status === 'running' || state.status === 'done' || cancel.busy) {
     const progress = state.status === 'running' ? state : { done: 0, total: null };
     return <JobProgress label={`Getting ${area.name}`} progress={progress} onCancel={cancel.run} />;
@@ -26,7 +28,7 @@ export function AreaDownload({ area }: { area: AreaRef }) {
           : `The app closed before it had all of ${area.name}.`}
       </Text>
       <View style={styles.buttons}>
-        <Button small label="Resume" onPress={() => void areas.get(area)} style={styles.button} />
+        <Button small label="Resume" onPress={() => resume.run(area)} style={styles.button} />
         <Button small label="Cancel" look="neutral" onPress={cancel.run} style={styles.button} />
       </View>
     </View>

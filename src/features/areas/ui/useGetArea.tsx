@@ -8,12 +8,14 @@ import { useAction } from '../../../design/useAction';
 import { MILE_M } from '../../../text/format';
 import { useFeatures } from '../../../useFeatures';
 import type { AreaRef } from '../areaStore';
+import { useDownload } from './useDownload';
 
 export const TILE_CREDIT = '© OpenMapTiles © OpenStreetMap contributors';
 
 /** Says who will be asked and what they learn, and downloads the area if the user agrees. */
 export function useGetArea() {
   const { areas, settings } = useFeatures();
+  const download = useDownload();
   const roughly = (metres: number) =>
     settings.get().units === 'mi'
       ? `${Math.round(metres / MILE_M)}\u00a0mi`
@@ -29,13 +31,13 @@ export function useGetArea() {
             <Row
               icon="street"
               title={area.name}
-              detail={`Streets and places in an area ${roughly(areaM)} wide, kept for offline use. A few megabytes, or up to 50 in a big city.`}
+              detail={`Streets and places, ${roughly(areaM)} across, kept offline. A few MB, or up to 50 in a big city.`}
             />
             <Row
               icon="shield"
               tone="info"
               title={`From ${host}`}
-              detail={`It learns your IP address and which area you asked for. Everyone in the same ${roughly(squareM)} square asks for the same one. Your position and walks are not sent.`}
+              detail={`It learns your IP address and which ${roughly(squareM)} square you want, never your exact position or walks.`}
             />
           </Section>
           <View style={{ gap: space.s }}>
@@ -45,8 +47,6 @@ export function useGetArea() {
         </>
       ),
     );
-    const end = agreed && (await areas.get(area));
-    // A download that could not even be noted has no card on which to say why.
-    if (end?.status === 'failed' && !(await areas.unfinished())) throw end.error;
+    if (agreed) await download(area);
   });
 }

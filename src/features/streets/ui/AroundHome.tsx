@@ -43,7 +43,7 @@ function Goal({ home }: { home: Home }) {
 
 export function AroundHome({ home }: { home: Home | null }) {
   const unmatched = useUnmatchedWalks();
-  const where = home?.chosen ? 'Now where you put it' : 'Now where most walks start';
+  const where = home?.chosen ? 'It is where you put it' : 'It is where most walks start';
   return (
     <Section title="Around home" footnote={unmatched > 1 ? checkingWords(unmatched) : undefined}>
       {home && <Goal home={home} />}

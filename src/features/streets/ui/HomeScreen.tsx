@@ -5,7 +5,7 @@ import { Button } from '../../../design/Button';
 import { goBack, Screen } from '../../../design/Screen';
 import { Loaded } from '../../../design/States';
 import { Text } from '../../../design/Text';
-import { useColors } from '../../../design/theme';
+import { TOUCH, useColors } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { centreOf, type LatLon } from '../../../geo/coordinates';
 import { useFeatures } from '../../../useFeatures';
@@ -84,5 +84,10 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  pin: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: TOUCH,
+    pointerEvents: 'none',
+  },
 });

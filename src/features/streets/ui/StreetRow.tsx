@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../design/Icon';
 import { ask } from '../../../design/overlays';
 import { Row } from '../../../design/Row';
+import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
 import { Touchable } from '../../../design/Touchable';
 import { useAction } from '../../../design/useAction';
@@ -16,7 +16,7 @@ import { leftWords } from './streetWords';
 export function StreetRow({ street }: { street: NearbyStreet }) {
   const { streets, settings } = useFeatures();
   const { units } = useLive(settings);
-  const { name, distanceM, walkedM, lengthM } = street;
+  const { name, distanceM, walkedM, lengthM, point } = street;
 
   const show = useAction(async () => {
     const paths = await streets.stretchesLeft(street.street);
@@ -25,15 +25,18 @@ export function StreetRow({ street }: { street: NearbyStreet }) {
       showOnMap({ sight, highlight: { title: `${name} · ${leftWords(street, units)}`, paths } });
   });
 
-  const block = useAction(async () => {
-    const sure = await ask({
+  const choose = useAction(async () => {
+    const choice = await ask({
       title: name,
       message:
         'If it is private, closed or unsafe, leave it out of the map and the counts. You can put it back at the end of this list.',
-      choices: [{ value: true, label: 'Can’t be walked' }],
+      choices: [
+        { value: 'block', label: 'Can’t be walked', look: 'tinted' },
+        { value: 'show', label: 'Show on map', look: 'tinted' },
+      ],
     });
-    const point = sure && (await streets.stretchesLeft(street.street))[0]?.[0];
-    if (point) await streets.block({ name, ...point });
+    if (choice === 'block') await streets.block({ name, ...point });
+    if (choice === 'show') show.run();
   });
 
   return (
@@ -46,11 +49,13 @@ export function StreetRow({ street }: { street: NearbyStreet }) {
         onPress={show.run}
       />
       <Touchable
-        aria-label={`Can’t be walked: ${name}`}
-        onPress={() => block.run()}
-        style={styles.block}
+        aria-label={`Options for ${name}`}
+        onPress={() => choose.run()}
+        style={styles.options}
       >
-        <Icon name="blocked" size={20} color="secondary" />
+        <Text variant="footnote" color="secondary">
+          •••
+        </Text>
       </Touchable>
     </View>
   );
@@ -59,7 +64,7 @@ export function StreetRow({ street }: { street: NearbyStreet }) {
 // A button can't lie inside another, so this one floats over a gap in the row.
 const styles = StyleSheet.create({
   gap: { width: space.xl },
-  block: {
+  options: {
     position: 'absolute',
     top: 0,
     bottom: 0,

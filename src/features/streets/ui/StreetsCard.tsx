@@ -107,7 +107,7 @@ export function StreetsCard({ viewport }: { viewport: Viewport }) {
       </Glass>
     );
   if (!closeEnough || !here) return null;
-  if (here.stored)
+  if (here.covered)
     return <StreetsHere centre={centre} tooFarOut={shown && viewport.zoom < STREETS_FROM_ZOOM} />;
   if (here.offer)
     return (

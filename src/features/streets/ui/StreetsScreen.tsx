@@ -5,9 +5,11 @@ import { Row } from '../../../design/Row';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
 import { Empty, Loaded } from '../../../design/States';
+import { Text } from '../../../design/Text';
 import { useAction } from '../../../design/useAction';
 import type { LatLon } from '../../../geo/coordinates';
 import { pointSchema } from '../../../geo/pointSchema';
+import { greatCircleM } from '../../../geo/sphere';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { GetAreaButton } from '../../areas/ui/GetAreaButton';
 import { useAreaAt } from '../../areas/ui/queries';
@@ -17,6 +19,8 @@ import type { Home } from '../home';
 import { AroundHome } from './AroundHome';
 import { useBlockedStreets, useHome, useNearestStreets } from './queries';
 import { StreetRow } from './StreetRow';
+
+const SAME_SPOT_M = 100;
 
 function LeftOut() {
   const blocked = useBlockedStreets();
@@ -35,13 +39,27 @@ function LeftOut() {
   );
 }
 
-function StreetsNear({ point, home }: { point: LatLon; home: Home | null }) {
+interface NearProps {
+  point: LatLon;
+  walker: LatLon | null;
+  home: Home | null;
+}
+
+/** What the distances are measured from. */
+function originOf({ point, walker, home }: NearProps) {
+  const isAt = (other: LatLon | null) => other && greatCircleM(point, other) <= SAME_SPOT_M;
+  if (isAt(walker)) return 'you';
+  return isAt(home) ? 'home' : 'the map’s centre';
+}
+
+function StreetsNear(props: NearProps) {
+  const { point, home } = props;
   const nearest = useNearestStreets(point);
-  const stored = useAreaAt(point).data?.stored;
+  const here = useAreaAt(point).data;
   return (
     <Loaded query={nearest}>
       {(streets) =>
-        streets.length === 0 && !stored ? (
+        here && !here.covered ? (
           <Empty
             icon="street"
             title="See the streets you have missed"
@@ -51,11 +69,10 @@ function StreetsNear({ point, home }: { point: LatLon; home: Home | null }) {
           </Empty>
         ) : (
           <>
-            <GetAreaButton point={point} />
             <AroundHome home={home} />
             <Section
-              title="Nearest unfinished"
-              footnote={`A street is finished once you have walked along 90% of it. ${TILE_CREDIT}`}
+              title={`Unfinished near ${originOf(props)}`}
+              footnote={`A street is finished once you have walked along 90% of it.\n${TILE_CREDIT}`}
             >
               {streets.length === 0 && (
                 <Row icon="check" title="Nothing is left to walk near here" />
@@ -64,6 +81,12 @@ function StreetsNear({ point, home }: { point: LatLon; home: Home | null }) {
                 <StreetRow key={street.street} street={street} />
               ))}
             </Section>
+            {here?.stored === false && (
+              <Section title="More streets" padded>
+                <Text color="secondary">This is the edge of what you have downloaded.</Text>
+                <GetAreaButton point={point} />
+              </Section>
+            )}
           </>
         )
       }
@@ -86,7 +109,7 @@ export function StreetsScreen() {
       <Loaded query={home}>
         {(found) =>
           point ? (
-            <StreetsNear point={point} home={found} />
+            <StreetsNear point={point} walker={walker} home={found} />
           ) : (
             <Empty
               icon="street"

@@ -12,6 +12,6 @@ export const goalWords = ({ finished, total }: HomeGoal, units: Units) =>
   `${formatCount(finished)} of ${counted(total, 'street')} within ${homeRadius(units)}`;
 
 export const leftWords = ({ lengthM, walkedM }: Street, units: Units) =>
-  `${formatDistance(lengthM - walkedM, units)} left`;
+  `${formatDistance(lengthM - walkedM, units)} left`.replaceAll(' ', '\u00a0');
 
 export const checkingWords = (walks: number) => `Checking ${counted(walks, 'walk')}…`;

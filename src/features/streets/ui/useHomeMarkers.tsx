@@ -16,6 +16,6 @@ export function useHomeMarkers(viewport: Viewport | null): readonly MapMarker[] 
     if (!drawn || !home) return [];
     const { lat, lon } = home;
     const [render, onPress] = [() => <HomePin />, () => openStreets(home)];
-    return [{ id: `home-${scheme}`, label: 'Home', anchor: 'centre', lat, lon, render, onPress }];
+    return [{ id: `home-${scheme}`, label: 'Home', anchor: 'bottom', lat, lon, render, onPress }];
   }, [drawn, home, scheme]);
 }

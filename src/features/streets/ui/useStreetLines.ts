@@ -5,6 +5,7 @@ import type { Viewport } from '../../../geo/coordinates';
 import type { MapLine } from '../../../services/mapView';
 import { useFeatures } from '../../../useFeatures';
 import { tilesIn } from '../../areas/tileGrid';
+import { TILE_CREDIT } from '../../areas/ui/useGetArea';
 import { useStreetsShown } from './queries';
 
 /** Farther out, a city's streets would run together and be too many to draw. */
@@ -28,5 +29,8 @@ export function useStreetLines(viewport: Viewport | null): readonly MapLine[] {
     })),
     combine: loaded,
   });
-  return useMemo(() => tiles.map((tile) => ({ ...tile, color, width })), [tiles, color, width]);
+  return useMemo(
+    () => tiles.map((tile) => ({ ...tile, color, width, credit: TILE_CREDIT })),
+    [tiles, color, width],
+  );
 }
