@@ -1,8 +1,9 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createWalker } from '../dev/stand-ins/node/walker';
 import { NewerDatabase } from '../src/db/database';
 import { uncover } from '../src/geo/uncover';
+import { writeWhole } from '../src/services/files';
 import { DAY_MS } from '../src/time/localDate';
 import {
   createTestWalker,
@@ -107,6 +108,29 @@ test.each(['fails', 'kills the app'])(
   },
 );
 
+test('Delete all data that is killed once the tables are empty ends at the next launch', async () => {
+  for (let killAt = 1, killed = true; killed; killAt++) {
+    const walker = await createTestWalker();
+    await walker.importWalk(street(0), { title: 'A private title' });
+    await walker.features.settings.prefer('maxHr', 170);
+    const photo = await writeWhole(walker.features.files, 'kept', 'spot.jpg', Uint8Array.of(1));
+    let writes = 0;
+    walker.faults.beforeWrite = ({ what }) => {
+      if ((writes > 0 || what === 'COMMIT') && writes++ === killAt) walker.kill();
+    };
+    await walker.untilKilled(walker.features.eraser.eraseAll());
+    killed = !walker.isAlive();
+    delete walker.faults.beforeWrite;
+    await walker.relaunch();
+
+    expect(existsSync(new URL(photo))).toBe(false);
+    expect(walker.features.settings.get().maxHr).toBe(190);
+    expect(walker.features.fog.cleared().size).toBe(0);
+    walker.kill();
+    expect(readFileSync(walker.databasePath).includes('A private title')).toBe(false);
+  }
+});
+
 describe('a database that won’t open', () => {
   test.each([
     ['is damaged', Error, (bytes) => bytes.fill(7, 0, 4096)],
@@ -118,13 +142,20 @@ describe('a database that won’t open', () => {
     onTestFinished(() => warnings.mockRestore());
     const walker = await createTestWalker();
     await walker.importWalk();
+    await walker.features.sync.setEnabled(true);
+    await walker.settle();
     walker.kill();
     const bytes = readFileSync(walker.databasePath);
     spoil(bytes);
     writeFileSync(walker.databasePath, bytes);
 
+    const elsewhere = [];
+    walker.faults.beforeWrite = ({ to, what }) =>
+      to !== 'database' && what !== 'entitlement' && elsewhere.push(what);
     await walker.relaunch();
+    await walker.reopen();
     await expect(walker.features.db.ready).rejects.toThrow(failure);
+    expect(elsewhere).toEqual([]);
     await walker.features.backup.exportDatabase();
     const [shared] = walker.standIns.outbox.items.get()[0].files;
     walker.kill();

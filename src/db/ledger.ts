@@ -19,6 +19,8 @@ export interface RecordKind<Value> {
   backupOnly?: boolean;
   /** For a record that exists only as long as a walk does. It is written only after that walk. */
   walkIdOf?(id: string, value: Value): string;
+  /** For a field of the walk itself, which a spare copy keeps. */
+  staysWithSpare?: boolean;
   /** Null for a record that the user deleted. Gives back exactly what `write` was given. */
   read(sql: Sql, id: string): Promise<RecordBody<Value> | null>;
   /** Stores a record that won a merge, and notifies. The merge keeps the ledger itself. */
@@ -92,7 +94,11 @@ export function createLedger(clock: Clock) {
     /** The app measured or imported the record, which never outranks an edit. */
     observed: advance(({ revision }) => ({ revision: revision + 1 })),
     /** The user deleted the walk or brought it back, which outranks any edit, whatever the clocks. */
-    nextLife: advance(({ life }) => ({ ...UNLISTED, life: life + 1 })),
+    nextLife: advance((previous) => ({
+      life: previous.life + 1,
+      updatedAt: isDeleted(previous) ? 0 : Math.round(clock.now()),
+      revision: 0,
+    })),
     /** The record went with its walk, whose own deletion tells the other devices. */
     async dropped(tx: Transaction, kind: string, id: string) {
       await tx.run('DELETE FROM ledger WHERE kind = ? AND id = ?', [kind, id]);

@@ -9,7 +9,7 @@ import { writeWhole } from '../../src/services/files';
 
 const PATCHES_ACROSS = 2 ** 22;
 
-/** Uses the app until it holds every kind of record, and a deleted walk and spot. */
+/** Uses the app until it holds every kind of record, a spare copy, and a deleted walk and spot. */
 export async function makeEveryKind(walker: Walker) {
   const { features, standIns } = walker;
   const { walks, recorder, settings, spots, streets } = features;
@@ -28,6 +28,11 @@ export async function makeEveryKind(walker: Walker) {
   await walker.wait(60_000);
   await recorder.resume();
   await walker.follow([place, shifted(place, 0, 100)]);
+  // Another app's copy, which Finish sets aside.
+  await walker.importWalk([shifted(place, -200, 0), place], {
+    startedAt: recorder.active.get()!.startedAt,
+    title: 'Spare',
+  });
   const { id, startedAt } = await recorder.finish();
   standIns.photoLibrary.add([{ takenAt: startedAt + 50_000, position: HOME }]);
   const beats = [0, 1, 2].map((i) => ({ t: startedAt + 30_000 + i * 5000, bpm: 110 + i }));

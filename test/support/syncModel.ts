@@ -50,8 +50,8 @@ export async function runSchedule(seed: number) {
   const phones: Walker[] = [];
   let names = 0;
 
-  const street = (index: number) =>
-    straightRoute({ lengthM: 120, from: shifted(HOME, index * 70, 0) });
+  const street = (index: number, lengthM = 120) =>
+    straightRoute({ lengthM, from: shifted(HOME, index * 70, 0) });
 
   /** A deed that a kill cuts short is logged but never `done`: it may or may not have happened. */
   async function attempt(deed: Omit<Deed, 'done'>, work: () => Promise<unknown>) {
@@ -95,11 +95,14 @@ export async function runSchedule(seed: number) {
       async (phone) => {
         const { walks } = phones[phone].features;
         const index = below(WORKOUTS);
-        const route = recordedRoute(street(index), {
-          startedAt: START_AT - (100 + index) * DAY_MS,
+        // The same outing, from Health or from either of two files. One of them is a little longer.
+        const copy = below(3);
+        const route = recordedRoute(street(index, copy === 2 ? 130 : 120), {
+          startedAt: START_AT - (100 + index) * DAY_MS + copy * 1000,
           stepM: 60,
         });
-        const walk = { id: `workout-${index}`, source: 'imported' as const, route, steps: 170 };
+        const id = `workout-${index}/${copy}`;
+        const walk = { id, source: 'imported' as const, route, steps: 170 };
         const revive = (await walks.refusal(walk)) === 'deleted' && random() < 0.6;
         await attempt(
           { phone, did: revive ? 'revive' : 'import', id: walk.id },

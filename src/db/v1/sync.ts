@@ -16,6 +16,14 @@ export const sync = `
     batch BLOB NOT NULL
   );
 
+  -- What was restored since the last sync. Deletions that iCloud has yet to tell of are undone too.
+  CREATE TABLE restoredRecords (
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    restoredAt INTEGER NOT NULL,
+    PRIMARY KEY (kind, id)
+  ) WITHOUT ROWID;
+
   CREATE INDEX ledgerUnsent ON ledger (seq) WHERE sent = 0;
   CREATE INDEX ledgerByFile ON ledger (cloudKey) WHERE cloudKey IS NOT NULL;
 

@@ -35,6 +35,17 @@ export const walks = `
 
   CREATE TABLE routes (walkId TEXT PRIMARY KEY, packed BLOB NOT NULL);
 
+  -- Second copies of an outing. They sync, but are neither shown nor counted.
+  CREATE TABLE spareWalks (
+    id TEXT PRIMARY KEY,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL,
+    facts TEXT NOT NULL,
+    packed BLOB NOT NULL
+  );
+  CREATE INDEX spareWalksByStart ON spareWalks (startedAt);
+  CREATE INDEX spareWalksByLength ON spareWalks (endedAt - startedAt);
+
   -- Walks whose new ground is yet to be measured again.
   CREATE TABLE outdatedWalks (walkId TEXT PRIMARY KEY);
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
-import { createTestWalker, HOME } from '../../../test/support/createTestWalker';
+import { createTestWalker, HOME, straightRoute } from '../../../test/support/createTestWalker';
 import { contentsOf, makeEveryKind } from '../../../test/support/everyKind';
 import { createProWalker } from '../../../test/support/proWalker';
 import { readWhole } from '../../services/files';
@@ -27,7 +27,7 @@ test('backup, Delete all data and restore give back every kind of record, and th
   const bytes = await backUp(walker);
   await eraser.eraseAll();
   expect(await contentsOf(walker)).toEqual({ records: [], routeEnds: [], cells: {} });
-  expect(await restore(walker, bytes)).toMatchObject({ walksAdded: 2, walksAlreadyHere: 0 });
+  expect(await restore(walker, bytes)).toMatchObject({ walksAdded: 3, duplicates: 1 });
   await walker.wait(5000);
   expect(await contentsOf(walker)).toEqual(contents);
   expect(await walks.list()).toEqual(listed);
@@ -67,6 +67,65 @@ test('a restore undoes deletions on every phone, keeps later edits, and deletes 
     expect(titles).toEqual(['Deleted since', 'New title', 'Added since']);
     expect(await features.spots.count()).toBe(2);
   }
+});
+
+test('what a new phone restores before its first sync survives earlier deletions, not later ones', async () => {
+  const cloud = memoryCloud();
+  const sync = ({ features }) => features.sync.setEnabled(true).then(features.sync.now);
+  const old = await createProWalker({ cloud });
+  const early = await old.importWalk(undefined, { title: 'Deleted by mistake' });
+  const late = await old.importWalk();
+  const spot = await old.features.spots.pin(
+    { ...HOME, title: 'Oak', note: '', photoUri: null },
+    null,
+  );
+  const bytes = await backUp(old);
+  await old.features.walks.delete(early.id);
+  await old.features.spots.delete(spot);
+
+  const fresh = await createTestWalker({ cloud, now: old.clock.now() + 1000 });
+  await restore(fresh, bytes);
+  await old.wait(2000);
+  await old.features.walks.delete(late.id);
+  for (const phone of [old, fresh, old]) await sync(phone);
+  for (const { features } of [old, fresh]) {
+    expect(await features.walks.list()).toMatchObject([{ title: 'Deleted by mistake' }]);
+    expect(await features.spots.count()).toBe(1);
+  }
+});
+
+test('a restore after a re-import counts the outing once, and keeps the copy that was named', async () => {
+  const walker = await createTestWalker();
+  const { walks, eraser, heartRate, db } = walker.features;
+  const { id, startedAt } = await walker.importWalk();
+  const beats = [0, 1, 2].map((i) => ({ t: startedAt + i * 5000, bpm: 120 }));
+  await db.transaction((tx) => heartRate.save(tx, id, beats));
+  await walks.rename(id, 'Lakeside');
+  const bytes = await backUp(walker);
+  await eraser.eraseAll();
+  await walker.importWalk(straightRoute({ lengthM: 520 }), { startedAt });
+
+  expect(await restore(walker, bytes)).toMatchObject({ walksAdded: 1, duplicates: 1 });
+  expect(await walks.list()).toMatchObject([{ id, title: 'Lakeside', avgHr: 120 }]);
+});
+
+test('a backup made while walks change is whole, and a cancelled restore can be run again', async () => {
+  const [source, walker] = [await createTestWalker(), await createTestWalker()];
+  const { walks, backup } = source.features;
+  for (let day = 0; day < 25; day++)
+    await source.importWalk(straightRoute({ lengthM: 60 }), { title: `Day ${day}` });
+  const [deleted, renamed] = await walks.list();
+  backup.creating.state.subscribe(({ done }) => {
+    if (done === 20) void Promise.all([walks.delete(deleted.id), walks.rename(renamed.id, 'New')]);
+  });
+  const bytes = await backUp(source);
+
+  const stop = walker.features.walks.events.subscribe(walker.features.backup.restoring.cancel);
+  await restore(walker, bytes);
+  expect(await walker.features.walks.list()).toHaveLength(1);
+  stop();
+  expect(await restore(walker, bytes)).toMatchObject({ walksAdded: 23, walksAlreadyHere: 1 });
+  expect(await walker.features.walks.list()).toEqual(await walks.list());
 });
 
 test('a foreign, newer, truncated or damaged file says so and changes nothing', async () => {

@@ -1,7 +1,8 @@
-import type { Transaction } from '../../db/database';
+import { first, type Transaction } from '../../db/database';
 import { isDeleted } from '../../db/ledger';
 import type { Work } from '../../live/job';
 import type { FileSource } from '../../services/files';
+import type { Clock } from '../../services/system';
 import type { SharedRecord } from '../sync/batch';
 import { createMerge, understood, type MergeDeps } from '../sync/merge';
 import { WALK_KIND } from '../walks/walkRecords';
@@ -16,17 +17,19 @@ export interface RestoreReport {
   /** Walks that had been deleted here since the backup. */
   walksRevived: number;
   walksAlreadyHere: number;
+  /** How many of those added or revived are a second copy of an outing, and so count once. */
+  duplicates: number;
   /** Titles, spots, badges, settings and the like. */
   otherRecords: number;
 }
 
 /** Merges as sync does, except that a restore undoes deletions and never makes one. */
 export async function restore(
-  deps: MergeDeps,
+  deps: MergeDeps & { clock: Clock },
   file: FileSource,
   work: Work,
 ): Promise<RestoreReport> {
-  const { ledger } = deps;
+  const { db, ledger, clock } = deps;
   const merge = createMerge(deps, work);
   const total = file.size * (1 + MERGE_WEIGHT);
   const report = { walksAdded: 0, walksRevived: 0, walksAlreadyHere: 0, otherRecords: 0 };
@@ -59,15 +62,31 @@ export async function restore(
     else report[present ? 'walksAlreadyHere' : ours ? 'walksRevived' : 'walksAdded']++;
   }
 
+  async function noteRestored(records: readonly SharedRecord[]) {
+    const names = records.flatMap(({ kind, id, walkId, body }) =>
+      body && !walkId ? [[kind, id]] : [],
+    );
+    await db.run(
+      'REPLACE INTO restoredRecords SELECT value ->> 0, value ->> 1, ? FROM json_each(?)',
+      [Math.round(clock.now()), JSON.stringify(names)],
+    );
+  }
+
+  const countSpares = async () =>
+    (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM spareWalks'))!.n;
+
   await readBackup(file, async (records, bytesRead) => {
     records.forEach(usable);
     work.report(bytesRead, total);
     await work.checkpoint();
   });
+  const sparesBefore = await countSpares();
   const { createdAt } = await readBackup(file, async (records, bytesRead) => {
+    await noteRestored(records);
     await merge.each(records.map(usable), restoreRecord);
     work.report(file.size + bytesRead * MERGE_WEIGHT, total);
   });
   await merge.finish();
-  return { backedUpAt: createdAt, ...report };
+  const duplicates = Math.max(0, (await countSpares()) - sparesBefore);
+  return { backedUpAt: createdAt, ...report, duplicates };
 }

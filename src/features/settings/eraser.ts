@@ -1,15 +1,20 @@
-import type { Database, Transaction } from '../../db/database';
+import { first, type Database, type Transaction } from '../../db/database';
 import { readMark, writeMark } from '../../db/marks';
+import type { Background } from '../../live/background';
 import { EVERY_TOPIC, type Changes } from '../../live/changes';
 import type { Files } from '../../services/files';
 import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
+
+/** Set from the emptying of the tables until everything outside them has gone too. */
+const UNFINISHED_MARK = 'erasing';
 
 interface Deps {
   db: Database;
   files: Files;
   clock: Clock;
   changes: Changes;
+  background: Background;
 }
 
 interface Participant {
@@ -24,8 +29,28 @@ interface Participant {
 export type Eraser = ReturnType<typeof createEraser>;
 
 /** "Delete all data". It empties every table that exists, so a new table can't be left out. */
-export function createEraser({ db, files, clock, changes }: Deps) {
+export function createEraser({ db, files, clock, changes, background }: Deps) {
   const participants: Participant[] = [];
+
+  async function finish() {
+    for (const { forget } of participants) await forget?.();
+    changes.emit(EVERY_TOPIC);
+    await files.clear('kept');
+    await files.clear('cache');
+    // Deleted rows stay readable in the file and its journal until they are rewritten.
+    await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+    await db.run('DELETE FROM marks WHERE name = ?', [UNFINISHED_MARK]);
+  }
+
+  // Read first of all, so that it says how the last run of the app left things.
+  const cutShort = first<{ due: number }>(
+    db,
+    'SELECT NOT EXISTS (SELECT 1 FROM ledger) AS due FROM marks WHERE name = ?',
+    [UNFINISHED_MARK],
+  );
+  // If the app lived on after a failure, what the user has made since must stay.
+  background.run(async () => (await cutShort)?.due && finish());
+
   return {
     register: (participant: Participant) => void participants.push(participant),
     erasedAt: (sql: Sql = db) => readMark<number>(sql, 'erasedAt'),
@@ -41,14 +66,10 @@ export function createEraser({ db, files, clock, changes }: Deps) {
           JSON.stringify(participants.flatMap(({ sparedMark }) => sparedMark ?? [])),
         ]);
         await writeMark(tx, 'erasedAt', clock.now());
+        await writeMark(tx, UNFINISHED_MARK, true);
         await leave?.(tx);
       });
-      for (const { forget } of participants) await forget?.();
-      changes.emit(EVERY_TOPIC);
-      await files.clear('kept');
-      await files.clear('cache');
-      // Deleted rows stay readable in the file and its journal until they are rewritten.
-      await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+      await finish();
     },
   };
 }

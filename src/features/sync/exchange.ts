@@ -1,5 +1,6 @@
 import type { Work } from '../../live/job';
 import type { CloudEntry, CloudStore } from '../../services/cloudStore';
+import type { System } from '../../services/system';
 import { BATCH_FORMAT, decodeBatch, encodeBatch, NewerFormat } from './batch';
 import {
   forgetFile,
@@ -17,6 +18,8 @@ import { BATCH_BYTES, readBatches, type Outgoing } from './outgoing';
 /** Each change makes a small file. This many are joined, so that ten years stay a short list. */
 const MAX_SMALL_FILES = 40;
 const SMALL_BYTES = BATCH_BYTES / 4;
+/** Each read waits for a download, so a new phone asks for several at a time. */
+const READ_AHEAD = 8;
 /** In place of what the app knew, while a file is being merged. It is read again after a kill. */
 const UNFINISHED = '';
 
@@ -48,12 +51,13 @@ function batchesIn(listing: readonly CloudEntry[], era: number) {
 
 /** Merges what is new in the cloud, sends what is new here, and removes files that are spent. */
 export async function exchange(
-  deps: MergeDeps,
+  deps: MergeDeps & { system: System },
   { cloud, era, listing, work }: Visit,
 ): Promise<Backlog> {
-  const { db, ledger } = deps;
+  const { db, ledger, system } = deps;
   const merge = createMerge(deps, work);
-  const knowledge = [BATCH_FORMAT, ...[...ledger.kinds.keys()].sort()].join();
+  // The app's version counts, since an update may know more values of a kind, such as a new badge.
+  const knowledge = [system.description, BATCH_FORMAT, ledger.kinds.size].join();
   const failures: unknown[] = [];
   let files = batchesIn(listing, era);
   let serial = files[files.length - 1]?.serial ?? 0;
@@ -81,9 +85,13 @@ export async function exchange(
         .map(({ key }) => key),
     );
     const wanted = files.filter(({ key, looksWhole }) => !merged.has(key) || !looksWhole);
+    const read = ({ key }: { key: string }) => cloud.read(key).catch(() => null);
+    const reads = wanted.slice(0, READ_AHEAD).map(read);
     for (const [done, { key }] of wanted.entries()) {
       work.report(done, wanted.length);
-      const bytes = await cloud.read(key).catch(() => null);
+      const bytes = await reads.shift();
+      const next = wanted[done + READ_AHEAD];
+      if (next) reads.push(read(next));
       await work.checkpoint();
       if (bytes && isWhole(key, bytes)) {
         if (!merged.has(key)) await mergeFile(key, bytes);
@@ -91,6 +99,8 @@ export async function exchange(
       else if (bytes) await retireFile(db, key);
     }
     await merge.finish();
+    if (unread === 0 && failures.length === 0 && wanted.length > 0)
+      await db.run('DELETE FROM restoredRecords');
 
     // Only now, since a file that another device rewrote has just handed its records on.
     const present = new Set(files.map(({ key }) => key));
@@ -104,12 +114,14 @@ export async function exchange(
     await cloud.write(key, bytes);
     await db.transaction(async (tx) => {
       await noteFile(tx, key, null);
-      await tx.run(
+      const { changes: current } = await tx.run(
         'UPDATE ledger SET sent = 1, cloudKey = ? WHERE seq IN (SELECT value FROM json_each(?))',
         [key, JSON.stringify(batch.map(({ seq }) => seq))],
       );
-      // A route or photo that was deleted or replaced must not linger in the cloud.
-      const replaced = batch.filter(({ record }) => !record.body || record.body.bytes);
+      // What was deleted or replaced must not linger in the cloud, even if that was during the
+      // write. A walk's fields are the exception, or a rename would send the route again.
+      if (current < batch.length) await retireFile(tx, key);
+      const replaced = batch.filter(({ record }) => !record.walkId);
       for (const old of new Set(replaced.map(({ cloudKey }) => cloudKey)))
         await retireFile(tx, old);
     });

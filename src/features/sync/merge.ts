@@ -7,8 +7,8 @@ import {
   type Version,
 } from '../../db/ledger';
 import type { Work } from '../../live/job';
+import { handOver, readSpare } from '../walks/spareWalks';
 import { WALK_KIND } from '../walks/walkRecords';
-import type { WalkStore } from '../walks/walkStore';
 import { decodeBatch, encodeBatch, type SharedRecord } from './batch';
 import { retireFile } from './cloudFiles';
 
@@ -17,7 +17,6 @@ const SMALL_RECORDS_PER_TRANSACTION = 20;
 export interface MergeDeps {
   db: Database;
   ledger: Ledger;
-  walks: WalkStore;
 }
 
 type Listed = Version & { cloudKey: string | null; sent: number };
@@ -34,20 +33,35 @@ export function understood(ledger: Ledger, record: SharedRecord): SharedRecord |
 const compareVersions = (a: Version, b: Version) =>
   a.life - b.life || a.updatedAt - b.updatedAt || a.revision - b.revision;
 
-/** The tie-break, which need only be the same everywhere: a deletion, then the lesser content. */
+/** The tie-break, the same everywhere: a deletion, the fuller route or photo, the lesser content. */
 function compareBodies({ schema }: RecordKind<unknown>, a: Body, b: Body): number {
   if (!a || !b) return Number(!a) - Number(!b);
+  const [aBytes, bBytes] = [a.bytes ?? [], b.bytes ?? []];
+  if (aBytes.length !== bBytes.length) return aBytes.length - bBytes.length;
   // Parsing puts the keys in the schema's order.
   const text = ({ value }: RecordBody<unknown>) => JSON.stringify(schema.parse(value));
   if (text(a) !== text(b)) return text(a) < text(b) ? 1 : -1;
-  const [ours, theirs] = [a.bytes ?? [], b.bytes ?? []];
-  const at = ours.findIndex((byte, index) => byte !== theirs[index]);
-  return theirs.length - ours.length || (at < 0 ? 0 : theirs[at]! - ours[at]!);
+  const at = aBytes.findIndex((byte, index) => byte !== bBytes[index]);
+  return at < 0 ? 0 : bBytes[at]! - aBytes[at]!;
 }
 
 /** One run of merging, for a sync or a restore. It takes only records that are `understood`. */
-export function createMerge({ db, ledger, walks }: MergeDeps, work: Work) {
-  const arrivedWalks = new Set<string>();
+export function createMerge({ db, ledger }: MergeDeps, work: Work) {
+  /** A restore undoes earlier deletions, also those that this phone hears of only afterwards. */
+  async function undoIfRestored(tx: Transaction, deletion: SharedRecord) {
+    const { kind, id, life, updatedAt } = deletion;
+    const restored = await first(
+      tx,
+      'SELECT 1 FROM restoredRecords WHERE kind = ? AND id = ? AND restoredAt > ?',
+      [kind, id, updatedAt],
+    );
+    if (!restored || !(await ledger.kinds.get(kind)!.read(tx, id))) return false;
+    const isWalk = kind === WALK_KIND;
+    await ledger.list(tx, { ...deletion, life: life + Number(isWalk), updatedAt: updatedAt + 1 });
+    // Its title and the like must go up again, in the walk's new life.
+    await tx.run('UPDATE ledger SET sent = 0 WHERE id = ? AND cloudKey IS NOT NULL', [id]);
+    return true;
+  }
 
   async function mergeVersion(tx: Transaction, record: SharedRecord, cloudKey: string | null) {
     const { id, body } = record;
@@ -59,6 +73,7 @@ export function createMerge({ db, ledger, walks }: MergeDeps, work: Work) {
     const order = ours
       ? compareVersions(record, ours) || compareBodies(kind, body, await kind.read(tx, id))
       : 1;
+    if (order > 0 && !body && (await undoIfRestored(tx, record))) return false;
 
     // Of two files with the same version, every device relies on the one with the greater key.
     const reliedOn =
@@ -73,17 +88,24 @@ export function createMerge({ db, ledger, walks }: MergeDeps, work: Work) {
     // A walk that was deleted and brought back keeps nothing of its earlier life.
     if (body && ours && record.life > ours.life) await kind.write(tx, id, null);
     await kind.write(tx, id, body);
-    if (body && kind.name === WALK_KIND) arrivedWalks.add(id);
     return true;
   }
 
   /** Resolves with whether the record won. `cloudKey` is the file that it came from, if any. */
   async function one(tx: Transaction, record: SharedRecord, cloudKey: string | null) {
-    const { walkId, life } = record;
+    const { id, walkId, life, body } = record;
     if (!walkId) return mergeVersion(tx, record, cloudKey);
-    const walk = await ledger.versionOf(tx, WALK_KIND, walkId);
-    if (walk?.life === life && !isDeleted(walk))
-      return mergeVersion(tx, { ...record, life: 0 }, cloudKey);
+    const walk = await first<Version & { isSpare: number }>(
+      tx,
+      `SELECT *, id IN (SELECT id FROM spareWalks) AS isSpare FROM ledger WHERE kind = ? AND id = ?`,
+      [WALK_KIND, walkId],
+    );
+    if (walk?.life === life && !isDeleted(walk)) {
+      const kind = ledger.kinds.get(record.kind)!;
+      const spare = walk.isSpare && !kind.staysWithSpare && (await readSpare(tx, walkId));
+      if (!spare) return mergeVersion(tx, { ...record, life: 0 }, cloudKey);
+      if (body && id === walkId) await handOver(tx, ledger, { spare, kind, body });
+    }
     if (walk && walk.life >= life) await retireFile(tx, cloudKey);
     else
       await tx.run(
@@ -121,11 +143,6 @@ export function createMerge({ db, ledger, walks }: MergeDeps, work: Work) {
         await tx.run('DELETE FROM waitingRecords WHERE rowid = ?', [row]);
         await one(tx, record, cloudKey);
       });
-    }
-    // Last, because whether an import is spare depends on its edits, which follow it.
-    for (const id of arrivedWalks) {
-      await work.checkpoint();
-      await db.transaction((tx) => walks.dropSpareCopies(tx, id));
     }
   }
 

@@ -1,12 +1,16 @@
+import { cpSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import {
   createTestWalker,
+  HOME,
   recordedRoute,
   START_AT,
   straightRoute,
 } from '../../../test/support/createTestWalker';
+import { createProWalker } from '../../../test/support/proWalker';
+import { writeWhole } from '../../services/files';
 import { DAY_MS } from '../../time/localDate';
 import { decodeBatch } from './batch';
 import { batchKey } from './cloudKeys';
@@ -109,6 +113,60 @@ test('a new phone that read Health first ends with the recordings, once each', a
   expect(await walksOn(a)).toEqual([second, first]);
 });
 
+describe('two imports of one outing', () => {
+  const longer = straightRoute({ lengthM: 520 });
+
+  test('count once, keep the heart rate that either had, and are deleted together', async () => {
+    const { a, b, records } = await twoPhones();
+    const { id, startedAt } = await a.importWalk();
+    const samples = [0, 1, 2].map((i) => ({ t: startedAt + i * 5000, bpm: 120 }));
+    await a.features.db.transaction((tx) => a.features.heartRate.save(tx, id, samples));
+    const kept = await b.importWalk(longer, { startedAt });
+    await sync(a, b, a);
+    expect(await walksOn(b)).toEqual([kept]);
+    expect(await walksOn(a)).toMatchObject([{ id: kept.id, avgHr: 120 }]);
+
+    await b.features.walks.delete(kept.id);
+    await sync(b, a);
+    expect(await walksOn(a)).toEqual([]);
+    expect(records().filter(({ body }) => body)).toEqual([]);
+  });
+
+  test('aren’t both lost when one replaced the other, and its deletion arrives last', async () => {
+    const { a, b, files } = await twoPhones();
+    const { id, startedAt } = await a.importWalk(longer);
+    await sync(a, b);
+    await a.features.walks.delete(id);
+    await sync(a);
+    const late = [...files];
+    const replacement = await a.importWalk(undefined, { startedAt, title: 'Better' });
+    await sync(a);
+    for (const [path] of late) files.delete(path);
+    await sync(b);
+    for (const file of late) files.set(...file);
+    await sync(b, a, b);
+    for (const phone of [a, b]) expect(await walksOn(phone)).toEqual([replacement]);
+  });
+});
+
+test('a phone set up from an old device backup brings nothing back, and syncs beside its twin', async () => {
+  const { addPhone } = await twoPhones();
+  const original = await addPhone({ inMemory: false });
+  const [gone, kept] = [await original.importWalk(), await original.importWalk()];
+  await sync(original);
+  original.kill();
+  const twin = await addPhone({
+    inMemory: false,
+    prepare: ({ databasePath }) => cpSync(original.databasePath, databasePath),
+  });
+  await original.relaunch();
+  await original.features.walks.delete(gone.id);
+  const added = await twin.walk();
+  await sync(original, twin, original);
+  for (const phone of [original, twin])
+    expect(await walksOn(phone)).toMatchObject([{ id: added.id }, { id: kept.id }]);
+});
+
 test('heart rate stays out of iCloud, and a merge doesn’t erase it', async () => {
   const { a, b } = await twoPhones();
   const { id, startedAt } = await a.importWalk();
@@ -139,6 +197,47 @@ describe('cloud files', () => {
     const fresh = await addPhone();
     expect(await walksOn(fresh)).toEqual([walk]);
     expect(fresh.features.sync.outcome.get().backlog.unread).toBe(0);
+  });
+
+  test('keep no route that was deleted while it was going up', async () => {
+    const { a, records } = await twoPhones();
+    await a.importWalk();
+    const { id } = await a.importWalk();
+    a.faults.beforeWrite = ({ to }) => to === 'cloud' && void a.features.walks.delete(id);
+    await sync(a, a);
+    expect(records().filter((record) => record.id === id)).toMatchObject([{ body: null }]);
+  });
+
+  test('keep no photo that was taken off its spot', async () => {
+    const cloud = memoryCloud();
+    const phone = await createProWalker({ cloud });
+    const { spots, files } = phone.features;
+    await phone.importWalk();
+    const photoUri = await writeWhole(files, 'cache', 'a.jpg', Buffer.from('the photo'));
+    const draft = { ...HOME, title: 'Bench', note: '', photoUri };
+    const spot = await spots.get(await spots.pin(draft, null));
+    await phone.features.sync.setEnabled(true);
+    await sync(phone);
+    const inCloud = () => Buffer.concat([...cloud.files.values()]).includes('the photo');
+    expect(inCloud()).toBe(true);
+    await spots.edit(spot, { ...draft, photoUri: null });
+    await sync(phone);
+    expect(inCloud()).toBe(false);
+  });
+
+  test('with a value that only a newer app knows are read again after an update', async () => {
+    const { a, addPhone } = await twoPhones();
+    let description = '1.0';
+    const old = await addPhone({
+      services: ({ system }) => ({ system: { ...system, description } }),
+    });
+    old.features.ledger.kinds.get('units').schema = z.literal('km');
+    await a.features.settings.prefer('units', 'mi');
+    await sync(a, old);
+    expect(old.features.sync.outcome.get().backlog.newer).toBe(1);
+    description = '1.1';
+    await old.relaunch();
+    expect(old.features.settings.get().units).toBe('mi');
   });
 
   test('stay few however many changes are made', async () => {
@@ -199,6 +298,17 @@ describe('sync pauses', () => {
     await sync(b);
     expect(pauseOf(a)).toBeUndefined();
     expect(await walksOn(b)).toMatchObject([{ id: walk.id }]);
+  });
+
+  test('when the account changes in the middle of a sync', async () => {
+    const { a, b, files } = await twoPhones();
+    await b.walk();
+    await sync(b);
+    await a.importWalk();
+    a.features.walks.events.subscribe(() => a.standIns.cloudStore.signedInAs.set('other'));
+    await a.wait(5000);
+    expect(pauseOf(a)).toBe('other-account');
+    expect([...files.keys()].filter((path) => path.startsWith('other'))).toEqual([]);
   });
 
   test('for another account, and sends it nothing until asked to', async () => {

@@ -3,7 +3,7 @@ import { createBackoff, createChore } from '../../live/chore';
 import { createJob, type JobState, type Work } from '../../live/job';
 import { createLive, type Live } from '../../live/live';
 import type { CloudStore } from '../../services/cloudStore';
-import type { Clock, Lifecycle, Network } from '../../services/system';
+import type { Clock, Lifecycle, Network, System } from '../../services/system';
 import type { Eraser } from '../settings/eraser';
 import type { Settings } from '../settings/settings';
 import { forgetFile, knownFiles } from './cloudFiles';
@@ -47,6 +47,7 @@ interface Deps extends MergeDeps {
   clock: Clock;
   network: Network;
   lifecycle: Lifecycle;
+  system: System;
 }
 
 export function createSync(deps: Deps): Sync {
@@ -75,7 +76,7 @@ export function createSync(deps: Deps): Sync {
 
     const backlog = await exchange(deps, { cloud, era: member.era, listing, work });
     if (backlog.noRoom > 0) return { paused: 'storage-full' };
-    if (backlog.uploading === 0) {
+    if (backlog.uploading + backlog.unread === 0) {
       const saved = await saveMembership(db, { ...member, lastSyncAt: clock.now() });
       lastSyncAt.set(saved.lastSyncAt);
     }

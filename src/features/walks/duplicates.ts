@@ -56,9 +56,14 @@ export async function duplicatesOf(sql: Sql, id: string, route: Route): Promise<
   return duplicates;
 }
 
-/** Whether one of two duplicates can go. Every device picks the same one, and never both. */
-export function isSpareCopy(copy: Walk, kept: Walk): boolean {
-  const untouchedImport = copy.source === 'imported' && copy.updatedAt === copy.createdAt;
-  if (!untouchedImport || overlapMs(copy, kept) < lengthMs(copy) * MIN_COVER) return false;
-  return kept.source !== 'imported';
+type Copy = Pick<Walk, 'id' | 'source' | 'createdAt' | 'updatedAt'> & TimeRange;
+
+const isUntouchedImport = ({ source, createdAt, updatedAt }: Copy) =>
+  source === 'imported' && updatedAt === createdAt;
+
+/** Whether one of two duplicates gives way. The order is strict, so the best of any number stays. */
+export function isSpareCopy(copy: Copy, kept: Copy): boolean {
+  if (!isUntouchedImport(copy) || overlapMs(copy, kept) < lengthMs(copy) * MIN_COVER) return false;
+  if (!isUntouchedImport(kept)) return true;
+  return lengthMs(kept) === lengthMs(copy) ? kept.id < copy.id : lengthMs(kept) > lengthMs(copy);
 }

@@ -1,7 +1,10 @@
 import { z, type ZodType } from 'zod';
-import type { Transaction } from '../../db/database';
+import { first, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { unpackRoute } from '../../geo/packedRoute';
+import type { Sql } from '../../services/sql';
+import { spanOf } from './duplicates';
+import { createSpareSorter, putSpare, readSpare, removeSpare, type SpareWalk } from './spareWalks';
 import type { Walk } from './walk';
 import { readPackedRoute, readWalk } from './walkRows';
 import { UNTOUCHED, type WalkCause, type WalkWriter } from './walkWriter';
@@ -29,45 +32,69 @@ export type SyncedField = keyof typeof fieldSchemas;
 export const SYNCED_FIELDS = Object.keys(fieldSchemas) as SyncedField[];
 export const fieldKind = (field: SyncedField) => `${WALK_KIND}.${field}`;
 
+const FIELD_KINDS = SYNCED_FIELDS.map((field) => `'${fieldKind(field)}'`).join();
+
+const readShownOrSpare = async (sql: Sql, id: string) =>
+  (await readWalk(sql, id)) ?? readSpare(sql, id);
+
 /** Registers the kinds of record that make up a walk. */
 export function createWalkRecords(ledger: Ledger, writer: WalkWriter) {
+  const sortSpares = createSpareSorter(ledger, writer);
+
   /** Call it once the ledger lists the new value. */
   async function applyField<Field extends SyncedField>(
     tx: Transaction,
-    walk: Walk,
+    walk: Walk | SpareWalk,
     { field, value, cause }: { field: Field; value: Walk[Field]; cause: WalkCause },
   ) {
     const change = { [field]: value, updatedAt: await lastEdit(tx, walk) };
-    if (field === 'cuts' || field === 'countVehicle')
+    if ('packed' in walk) await putSpare(tx, { ...walk, ...change });
+    else if (field === 'cuts' || field === 'countVehicle')
       await writer.reshape(tx, { ...walk, ...change }, cause);
     else await writer.update(tx, walk.id, change);
+    if (change.updatedAt !== walk.updatedAt) await sortSpares(tx, walk);
   }
 
   /** It equals `createdAt` only for a walk that the user never edited. */
   async function lastEdit(tx: Transaction, { id, createdAt }: Pick<Walk, 'id' | 'createdAt'>) {
-    let latest = createdAt;
-    for (const field of SYNCED_FIELDS) {
-      const editedAt = (await ledger.versionOf(tx, fieldKind(field), id))?.updatedAt;
-      if (editedAt) latest = Math.max(latest, editedAt, createdAt + 1);
-    }
-    return latest;
+    const last = await first<{ editedAt: number | null }>(
+      tx,
+      `SELECT max(updatedAt) AS editedAt FROM ledger WHERE kind IN (${FIELD_KINDS}) AND id = ?`,
+      [id],
+    );
+    return last?.editedAt ? Math.max(last.editedAt, createdAt + 1) : createdAt;
+  }
+
+  /** Call it once the ledger lists the deletion. */
+  async function applyDeletion(tx: Transaction, id: string, cause: WalkCause) {
+    const walk = await readShownOrSpare(tx, id);
+    if (!walk) return;
+    for (const field of SYNCED_FIELDS) await ledger.dropped(tx, fieldKind(field), id);
+    await ('packed' in walk ? removeSpare(tx, id) : writer.remove(tx, walk, cause));
+    await sortSpares(tx, walk);
   }
 
   ledger.register({
     name: WALK_KIND,
     schema: originSchema,
     async read(sql, id) {
-      const walk = await readWalk(sql, id);
-      return walk && { value: originSchema.parse(walk), bytes: await readPackedRoute(sql, id) };
+      const walk = await readShownOrSpare(sql, id);
+      if (!walk) return null;
+      const bytes = 'packed' in walk ? walk.packed : await readPackedRoute(sql, id);
+      return { value: originSchema.parse(walk), bytes };
     },
     async write(tx, id, body) {
-      const stored = await readWalk(tx, id);
-      if (!body?.bytes) return stored ? writer.remove(tx, stored, 'merged') : undefined;
+      if (!body?.bytes) return applyDeletion(tx, id, 'merged');
+      const stored = await readShownOrSpare(tx, id);
       const route = unpackRoute(body.bytes);
-      const origin = { id, ...body.value, updatedAt: body.value.createdAt };
-      if (!stored) return writer.add(tx, { ...UNTOUCHED, ...origin }, route, 'merged');
-      const updatedAt = await lastEdit(tx, origin);
-      await writer.reshape(tx, { ...stored, ...origin, updatedAt }, 'merged', route);
+      const origin = { id, ...body.value, ...spanOf(route), updatedAt: body.value.createdAt };
+      if (stored) {
+        const changed = { ...stored, ...origin, updatedAt: await lastEdit(tx, origin) };
+        if ('packed' in stored) await putSpare(tx, { ...changed, packed: body.bytes });
+        else await writer.reshape(tx, changed, 'merged', route);
+        await sortSpares(tx, stored);
+      } else await writer.add(tx, { ...UNTOUCHED, ...origin }, route, 'merged');
+      await sortSpares(tx, origin);
     },
   });
 
@@ -76,21 +103,17 @@ export function createWalkRecords(ledger: Ledger, writer: WalkWriter) {
       name: fieldKind(field),
       schema: fieldSchemas[field],
       walkIdOf: (id) => id,
+      staysWithSpare: true,
       async read(sql, id) {
-        const walk = await readWalk(sql, id);
+        const walk = await readShownOrSpare(sql, id);
         return walk && { value: walk[field] };
       },
       async write(tx, id, body) {
-        const walk = await readWalk(tx, id);
+        const walk = await readShownOrSpare(tx, id);
         if (walk && body) await applyField(tx, walk, { field, value: body.value, cause: 'merged' });
       },
     });
   }
 
-  writer.onWrite(async (tx, { type, walk }) => {
-    if (type !== 'deleted') return;
-    for (const field of SYNCED_FIELDS) await ledger.dropped(tx, fieldKind(field), walk.id);
-  });
-
-  return { applyField };
+  return { applyField, applyDeletion, sortSpares };
 }

@@ -93,15 +93,12 @@ export async function totalWalks(sql: Sql, dates?: DateRange): Promise<WalkTotal
   return totals!;
 }
 
-/** No walk that overlaps can have started earlier than the longest walk's length ago. */
-export function walksDuring(sql: Sql, { startedAt, endedAt }: TimeRange) {
-  return select(
-    sql,
-    `WHERE startedAt BETWEEN ?1 - (SELECT max(endedAt - startedAt) FROM walks) AND ?2
-       AND endedAt >= ?1 ORDER BY startedAt, id`,
-    [startedAt, endedAt],
-  );
-}
+/** With the time from ?1 to ?2. No such walk started earlier than the longest one's length ago. */
+export const overlapsIn = (table: 'walks' | 'spareWalks') =>
+  `startedAt BETWEEN ?1 - (SELECT max(endedAt - startedAt) FROM ${table}) AND ?2 AND endedAt >= ?1`;
+
+export const walksDuring = (sql: Sql, { startedAt, endedAt }: TimeRange) =>
+  select(sql, `WHERE ${overlapsIn('walks')} ORDER BY startedAt, id`, [startedAt, endedAt]);
 
 export async function walkOfOlderFilter(sql: Sql) {
   return (await select(sql, 'WHERE filterVersion < ? LIMIT 1', [FILTER_VERSION]))[0] ?? null;

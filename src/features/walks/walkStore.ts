@@ -9,7 +9,8 @@ import type { Signal } from '../../live/signal';
 import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
 import { utcOffsetMin, type DateRange } from '../../time/localDate';
-import { duplicatesOf, isSpareCopy, spanOf } from './duplicates';
+import { duplicatesOf, spanOf } from './duplicates';
+import { spareIdsOf } from './spareWalks';
 import type { IncomingWalk, Walk, WalkMeasures } from './walk';
 import {
   createWalkRecords,
@@ -73,8 +74,6 @@ export interface WalkStore {
   /** For the walks that `fog.putLayer` or `fog.remove` named. */
   remeasureNewGround(tx: Transaction, ids: readonly string[]): Promise<void>;
   delete(id: string): Promise<void>;
-  /** Where the walk and another are one outing, deletes the import that got in first. */
-  dropSpareCopies(tx: Transaction, id: string): Promise<void>;
 
   /** Runs inside the transaction of each change, for rows that must commit with it. */
   onWrite(hook: (tx: Transaction, event: WalkEvent) => Promise<void>): void;
@@ -96,14 +95,12 @@ const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(
 export function createWalkStore(deps: Deps): WalkStore {
   const { db, ledger, clock, towns, background } = deps;
   const writer = createWalkWriter(deps);
-  const { applyField } = createWalkRecords(ledger, writer);
-
-  const wasDeleted = async (sql: Sql, id: string) =>
-    isDeleted(await ledger.versionOf(sql, WALK_KIND, id));
+  const { applyField, applyDeletion, sortSpares } = createWalkRecords(ledger, writer);
 
   async function refusal(sql: Sql, { id, source }: IncomingWalk, route: Route, revive = false) {
-    if (await readWalk(sql, id)) return 'known';
-    if (!revive && (await wasDeleted(sql, id))) return 'deleted';
+    const listed = await ledger.versionOf(sql, WALK_KIND, id);
+    if (listed && !isDeleted(listed)) return 'known';
+    if (listed && !revive) return 'deleted';
     // A walk that the user took with the watch is theirs to keep, even if GPS failed it.
     if (route.every(({ fixes }) => fixes.length === 0 && source !== 'watch')) return 'no-route';
     return (await duplicatesOf(sql, id, route)).length > 0 ? 'duplicate' : null;
@@ -134,27 +131,14 @@ export function createWalkStore(deps: Deps): WalkStore {
     };
     const imported = source === 'imported' || Boolean(facts.healthSampleId ?? facts.importId);
 
-    if (await wasDeleted(tx, id)) await ledger.nextLife(tx, WALK_KIND, id);
+    if (isDeleted(await ledger.versionOf(tx, WALK_KIND, id)))
+      await ledger.nextLife(tx, WALK_KIND, id);
     // A recording must outrank the copy of it that another device reads back from Health.
     await ledger[imported ? 'observed' : 'edited'](tx, WALK_KIND, id);
     for (const field of SYNCED_FIELDS)
       if (differ(facts[field], UNTOUCHED[field])) await ledger.observed(tx, fieldKind(field), id);
     await writer.add(tx, facts, route, imported ? 'imported' : 'recorded');
     return (await readWalk(tx, id))!;
-  }
-
-  async function remove(tx: Transaction, walk: Walk, cause: WalkCause) {
-    await ledger.nextLife(tx, WALK_KIND, walk.id);
-    await writer.remove(tx, walk, cause);
-  }
-
-  async function dropSpareCopies(tx: Transaction, id: string) {
-    const walk = await readWalk(tx, id);
-    if (!walk || (await walksDuring(tx, walk)).length === 1) return;
-    for (const other of await duplicatesOf(tx, id, await readRoute(tx, id))) {
-      if (isSpareCopy(walk, other)) return remove(tx, walk, 'merged');
-      if (isSpareCopy(other, walk)) await remove(tx, other, 'merged');
-    }
   }
 
   /** Does nothing to a walk that was deleted meanwhile. */
@@ -193,15 +177,17 @@ export function createWalkStore(deps: Deps): WalkStore {
         const refused = await refusal(tx, incoming, route, revive);
         if (refused) return { refused };
         const added = await insert(tx, incoming, route);
-        if (!alongside) return { added };
-        await alongside(tx, added);
-        return { added: (await readWalk(tx, added.id)) ?? added };
+        await alongside?.(tx, added);
+        await sortSpares(tx, added);
+        return { added: (alongside && (await readWalk(tx, added.id))) ?? added };
       }),
     async addRecorded(tx, incoming) {
       const known = await readWalk(tx, incoming.id);
       if (known) return known;
+      // Its workout may have come from Health first, and been set aside.
+      await applyDeletion(tx, incoming.id, 'merged');
       const walk = await insert(tx, incoming, storedRoute(incoming.route));
-      await dropSpareCopies(tx, walk.id);
+      await sortSpares(tx, walk);
       return (await readWalk(tx, walk.id)) ?? walk;
     },
     replaceRoute: (id, route) =>
@@ -210,6 +196,7 @@ export function createWalkStore(deps: Deps): WalkStore {
         if (stored.length === 0 || !differ(stored, await readRoute(tx, id))) return;
         await ledger.edited(tx, WALK_KIND, id);
         await writer.reshape(tx, walk, 'recorded', stored);
+        for (const span of [walk, spanOf(stored)]) await sortSpares(tx, span);
       }),
     rename: (id, title) => edit(id, 'title', title),
     setCuts: (id, cuts) =>
@@ -229,8 +216,13 @@ export function createWalkStore(deps: Deps): WalkStore {
       await writer.update(tx, id, measures);
     },
     remeasureNewGround: writer.remeasureNewGround,
-    delete: (id) => change(id, (tx, walk) => remove(tx, walk, 'edited')),
-    dropSpareCopies,
+    delete: (id) =>
+      change(id, async (tx, walk) => {
+        for (const copyId of [...(await spareIdsOf(tx, walk)), id]) {
+          await ledger.nextLife(tx, WALK_KIND, copyId);
+          await applyDeletion(tx, copyId, 'edited');
+        }
+      }),
 
     onWrite: writer.onWrite,
     onNewGround: writer.onNewGround,

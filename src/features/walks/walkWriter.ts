@@ -32,7 +32,7 @@ export const UNTOUCHED = {
 } satisfies Partial<Walk>;
 
 /** All of a walk that doesn't follow from its route. */
-type WalkFacts = Pick<
+export type WalkFacts = Pick<
   Walk,
   keyof typeof UNTOUCHED | 'id' | 'source' | 'utcOffsetMin' | 'importId' | 'createdAt' | 'updatedAt'
 >;

@@ -14,12 +14,13 @@ import type { RestoreReport } from '../restore';
 const PARTLY_RESTORED = 'What was restored so far stays. Restore the same file again for the rest.';
 
 function describeReport(report: RestoreReport, timeZone: string) {
-  const { walksAdded, walksRevived, walksAlreadyHere, otherRecords } = report;
+  const { walksAdded, walksRevived, walksAlreadyHere, duplicates, otherRecords } = report;
   return [
     `From the backup of ${formatDate(dateIn(timeZone, report.backedUpAt), 'medium')}:`,
     walksAdded > 0 && `${counted(walksAdded, 'walk')} added`,
     walksRevived > 0 && `${counted(walksRevived, 'deleted walk')} brought back`,
     walksAlreadyHere > 0 && `${counted(walksAlreadyHere, 'walk')} already here`,
+    duplicates > 0 && `${counted(duplicates, 'duplicate')} counted only once`,
     otherRecords > 0 && `${counted(otherRecords, 'other item')} restored`,
     walksAdded + walksRevived + otherRecords === 0 && 'Nothing was missing from this phone',
   ]

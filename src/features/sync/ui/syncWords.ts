@@ -8,7 +8,8 @@ const CAUSES: Record<PauseCause, string> = {
   'signed-out': 'This phone is signed out of iCloud, or iCloud Drive is off for this app.',
   offline: 'You’re offline. Sync goes on when you’re connected again.',
   'storage-full': 'Your iCloud storage is full. New walks stay on this phone until there is room.',
-  'other-account': 'This is a different iCloud account. Nothing has been sent to it.',
+  'other-account':
+    'This is a different iCloud account, or a new phone. Nothing is sent until you agree.',
   'erased-elsewhere':
     'The iCloud copy was deleted from another device. This phone still has its walks.',
 };
