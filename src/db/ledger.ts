@@ -37,8 +37,6 @@ export interface Version {
   revision: number;
 }
 
-const UNLISTED: Version = { life: 0, updatedAt: 0, revision: 0 };
-
 export const isDeleted = (version: Version | null) => (version?.life ?? 0) % 2 === 1;
 
 export type Ledger = ReturnType<typeof createLedger>;
@@ -54,51 +52,51 @@ export function createLedger(clock: Clock) {
       id,
     ]);
 
-  /** `cloudKey` names the cloud file that this very version came from. */
-  async function list(
+  /**
+   * `version` is SQL for the new life, updatedAt and revision. It may use the old ones, which are 0
+   * for a new record, and `values` from ?5 on. One statement, because each is a trip to another thread.
+   */
+  async function put(
     tx: Transaction,
-    { kind, id, life, updatedAt, revision }: Version & { kind: string; id: string },
-    cloudKey: string | null = null,
+    { kind, id, cloudKey = null }: { kind: string; id: string; cloudKey?: string | null },
+    version: string,
+    values: number[] = [],
   ) {
     const needsSending = cloudKey === null && !kinds.get(kind)?.backupOnly;
     await tx.run(
-      `REPLACE INTO ledger (kind, id, life, updatedAt, revision, sent, cloudKey)
-       VALUES (?1, ?2, ?3, ?4, ?5, ?6,
-         coalesce(?7, (SELECT cloudKey FROM ledger WHERE kind = ?1 AND id = ?2)))`,
-      [kind, id, life, updatedAt, revision, Number(!needsSending), cloudKey],
+      `REPLACE INTO ledger (kind, id, sent, cloudKey, life, updatedAt, revision)
+       SELECT ?1, ?2, ?3, coalesce(?4, cloudKey), ${version} FROM (
+         SELECT max(cloudKey) AS cloudKey, coalesce(max(life), 0) AS life,
+           coalesce(max(updatedAt), 0) AS updatedAt, coalesce(max(revision), 0) AS revision
+         FROM ledger WHERE kind = ?1 AND id = ?2)`,
+      [kind, id, Number(!needsSending), cloudKey, ...values],
     );
     if (needsSending) tx.afterCommit(changed.emit);
   }
-
-  const advance =
-    (change: (previous: Version) => Partial<Version>) =>
-    async (tx: Transaction, kind: string, id: string) => {
-      const previous = (await versionOf(tx, kind, id)) ?? UNLISTED;
-      await list(tx, { kind, id, ...previous, ...change(previous) });
-    };
 
   return {
     kinds,
     /** There is something new for iCloud. */
     changed,
     versionOf,
-    list,
+    /** `cloudKey` names the cloud file that this very version came from. */
+    list: (
+      tx: Transaction,
+      { kind, id, life, updatedAt, revision }: Version & { kind: string; id: string },
+      cloudKey: string | null = null,
+    ) => put(tx, { kind, id, cloudKey }, '?5, ?6, ?7', [life, updatedAt, revision]),
     register<Value>(kind: RecordKind<Value>) {
       kinds.set(kind.name, kind);
     },
     /** The user made, changed or deleted the record, which outranks what came before. */
-    edited: advance(({ updatedAt }) => ({
-      updatedAt: Math.max(Math.round(clock.now()), updatedAt + 1),
-      revision: 0,
-    })),
+    edited: (tx: Transaction, kind: string, id: string) =>
+      put(tx, { kind, id }, 'life, max(?5, updatedAt + 1), 0', [Math.round(clock.now())]),
     /** The app measured or imported the record, which never outranks an edit. */
-    observed: advance(({ revision }) => ({ revision: revision + 1 })),
+    observed: (tx: Transaction, kind: string, id: string) =>
+      put(tx, { kind, id }, 'life, updatedAt, revision + 1'),
     /** The user deleted the walk or brought it back, which outranks any edit, whatever the clocks. */
-    nextLife: advance((previous) => ({
-      life: previous.life + 1,
-      updatedAt: isDeleted(previous) ? 0 : Math.round(clock.now()),
-      revision: 0,
-    })),
+    nextLife: (tx: Transaction, kind: string, id: string) =>
+      put(tx, { kind, id }, 'life + 1, ?5, 0', [Math.round(clock.now())]),
     /** The record went with its walk, whose own deletion tells the other devices. */
     async dropped(tx: Transaction, kind: string, id: string) {
       await tx.run('DELETE FROM ledger WHERE kind = ? AND id = ?', [kind, id]);

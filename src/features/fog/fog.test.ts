@@ -47,9 +47,10 @@ test('whatever the order of arrivals, edits and deletions, all is as if only the
           if (lines) walks.set(id, { id, startedAt, lines });
           else walks.delete(id);
           await db.transaction(async (tx) => {
-            const named = lines
-              ? [id, ...(await fog.putWalk(tx, walks.get(id), lines))]
-              : await fog.remove(tx, id);
+            const { affected: named, ...credit } = lines
+              ? await fog.putWalk(tx, walks.get(id), lines)
+              : { affected: await fog.remove(tx, id) };
+            credits.set(id, credit);
             for (const walk of named.map((each) => walks.get(each)))
               credits.set(walk.id, await fog.newGround(tx, walk, walk.lines));
           });

@@ -56,8 +56,12 @@ export interface Fog {
   beginActive(): ActiveFog;
 
   // Each returns the other walks whose new ground must be measured again.
-  /** Replaces whatever the walk cleared before. */
-  putWalk(tx: Transaction, walk: WalkRef, lines: Lines): Promise<string[]>;
+  /** Replaces whatever the walk cleared before, and measures its own new ground too. */
+  putWalk(
+    tx: Transaction,
+    walk: WalkRef,
+    lines: Lines,
+  ): Promise<NewGround & { affected: string[] }>;
   /** Adds to the layer. Layers count as older than every walk. */
   putLayer(tx: Transaction, layerId: string, masks: Masks): Promise<string[]>;
   remove(tx: Transaction, ownerId: string): Promise<string[]>;
@@ -157,8 +161,9 @@ export function createFog({
       const edit = beginFogEdit(tx, towns);
       const owner = await newOwner(tx, edit, walk);
       const samples = samplesOf(lines);
-      await edit.add(owner, uncover(lines), trailOf(samples));
-      return conclude(tx, edit);
+      const cells = await edit.add(owner, uncover(lines), trailOf(samples));
+      const newGround = measureNewGround(samples, clearedBefore(cells, owner.isEarlier));
+      return { ...newGround, affected: await conclude(tx, edit) };
     },
 
     async putLayer(tx, id, masks) {

@@ -74,8 +74,7 @@ export function createWalkWriter(deps: WriterDeps) {
     const region = start ? (await towns.at(start)).region : null;
     if (region) await towns.remember(tx, region);
 
-    const affected = await fog.putWalk(tx, ref, lines);
-    const { newGroundM, newCells } = await fog.newGround(tx, ref, lines);
+    const { newGroundM, newCells, affected } = await fog.putWalk(tx, ref, lines);
     const walk: Walk = {
       ...facts,
       ...span,
