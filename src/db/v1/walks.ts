@@ -1,3 +1,9 @@
+const addToTotals = (sign: '+' | '-', walk: 'new' | 'old') => `
+  UPDATE walkTotals SET walks = walks ${sign} 1,
+    distanceMm = distanceMm ${sign} round(${walk}.distanceM * 1000),
+    durationS = durationS ${sign} ${walk}.durationS,
+    newGroundM = newGroundM ${sign} round(${walk}.newGroundM);`;
+
 export const walks = `
   CREATE TABLE walks (
     id TEXT PRIMARY KEY,
@@ -32,6 +38,24 @@ export const walks = `
   CREATE INDEX walksByLength ON walks (endedAt - startedAt);
   CREATE INDEX walksByFilter ON walks (filterVersion);
   CREATE INDEX walksByImport ON walks (importId, startedAt, id) WHERE importId IS NOT NULL;
+
+  -- One row for all walks, in whole numbers so that taking a walk away undoes adding it exactly.
+  CREATE TABLE walkTotals (
+    walks INTEGER NOT NULL,
+    distanceMm INTEGER NOT NULL,
+    durationS INTEGER NOT NULL,
+    newGroundM INTEGER NOT NULL
+  );
+  CREATE TRIGGER makeWayForWalk BEFORE INSERT ON walks BEGIN
+    INSERT INTO walkTotals SELECT 0, 0, 0, 0 WHERE NOT EXISTS (SELECT 1 FROM walkTotals);
+    -- REPLACE would remove the old row without firing the trigger for that.
+    DELETE FROM walks WHERE id = new.id;
+  END;
+  CREATE TRIGGER totalAddedWalk AFTER INSERT ON walks BEGIN ${addToTotals('+', 'new')} END;
+  CREATE TRIGGER totalDeletedWalk AFTER DELETE ON walks BEGIN ${addToTotals('-', 'old')} END;
+  CREATE TRIGGER totalChangedWalk AFTER UPDATE OF distanceM, durationS, newGroundM ON walks BEGIN
+    ${addToTotals('-', 'old')} ${addToTotals('+', 'new')}
+  END;
 
   CREATE TABLE routes (walkId TEXT PRIMARY KEY, packed BLOB NOT NULL);
 

@@ -83,14 +83,14 @@ export function listWalks(sql: Sql, { dates, importId, before, limit = -1 }: Wal
   ]);
 }
 
+const NO_WALKS: WalkTotals = { walks: 0, distanceM: 0, durationS: 0, newGroundM: 0 };
+
 export async function totalWalks(sql: Sql, dates?: DateRange): Promise<WalkTotals> {
-  const totals = await first<WalkTotals>(
-    sql,
-    `SELECT count(*) AS walks, total(distanceM) AS distanceM, total(durationS) AS durationS,
-       total(newGroundM) AS newGroundM FROM walks WHERE localDate BETWEEN ? AND ?`,
-    [dates?.from ?? '', dates?.to ?? '9999-12-31'],
-  );
-  return totals!;
+  const statement = dates
+    ? `SELECT count(*) AS walks, total(distanceM) AS distanceM, total(durationS) AS durationS,
+         total(newGroundM) AS newGroundM FROM walks WHERE localDate BETWEEN ? AND ?`
+    : 'SELECT walks, distanceMm / 1000.0 AS distanceM, durationS, newGroundM FROM walkTotals';
+  return (await first<WalkTotals>(sql, statement, dates ? [dates.from, dates.to] : [])) ?? NO_WALKS;
 }
 
 /** With the time from ?1 to ?2. No such walk started earlier than the longest one's length ago. */

@@ -135,3 +135,24 @@ test('walks that an older filter measured are measured again', async () => {
   await walker.relaunch();
   expect(await walker.features.walks.get(walk.id)).toEqual(walk);
 });
+
+test('the totals of all walks follow imports, cuts, deletions and Delete all data', async () => {
+  const walker = await createTestWalker();
+  const { walks, eraser } = walker.features;
+  const walk = await walker.importWalk();
+  const changes = [
+    () => walker.importWalk(straightRoute({ lengthM: 200 })),
+    () => walks.setCuts(walk.id, [{ startedAt: walk.endedAt - 60_000, endedAt: walk.endedAt }]),
+    () => walks.delete(walk.id),
+    () => eraser.eraseAll(),
+    () => walker.importWalk(),
+  ];
+  for (const change of changes) {
+    await change();
+    const summed = await walks.totals({ from: '2000-01-01', to: '2999-12-31' });
+    expect(await walks.totals()).toEqual({
+      ...summed,
+      distanceM: expect.closeTo(summed.distanceM),
+    });
+  }
+});
