@@ -45,7 +45,7 @@ export interface FoundWalk
   heartRate: Shelved | null;
 }
 
-export interface FoundLayer {
+interface FoundLayer {
   kind: 'layer';
   /** Made from the content, so that the same layer is never added twice. */
   id: string;

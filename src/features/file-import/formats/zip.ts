@@ -18,7 +18,7 @@ const ZIP64_FIELD = 1;
 const [STORED, DEFLATED] = [0, 8];
 
 /** Read one with `entry.unpack(chunksOf(entry.packed))`. */
-export interface ZipEntry {
+interface ZipEntry {
   /** Named by its path in the zip. */
   packed: FileSource;
   unpack: (packed: Chunks) => Chunks;

@@ -12,6 +12,7 @@ import { useFeatures, useLive } from '../../../useFeatures';
 import { Thumbnail } from '../../walks/ui/WalkCard';
 import { walkTitle } from '../../walks/walkTitle';
 import { tickedAtFirst, type Offer, type Preview } from '../preview';
+import { FailureBanner } from './FailureBanner';
 import { ShortList } from './ShortList';
 import { SkippedFiles } from './SkippedFiles';
 
@@ -102,6 +103,7 @@ export function PreviewScreen({ preview: { offers, skipped } }: { preview: Previ
         )
       }
     >
+      <FailureBanner />
       {offers.length === 0 && (
         <Banner
           icon="info"
