@@ -3,7 +3,9 @@ import { seededRandom, shifted } from '../../dev/stand-ins/gpsNoise';
 import { memoryCloud } from '../../dev/stand-ins/node/memoryCloud';
 import { HOME, recordedRoute, START_AT, straightRoute } from '../../dev/stand-ins/node/paths';
 import { createWalker, type Walker } from '../../dev/stand-ins/node/walker';
+import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { uncover } from '../../src/geo/uncover';
+import { readWhole } from '../../src/services/files';
 import { DAY_MS } from '../../src/time/localDate';
 import { checkPromises, type Deed } from './syncPromises';
 
@@ -49,6 +51,7 @@ export async function runSchedule(seed: number) {
   const deeds: Deed[] = [];
   const phones: Walker[] = [];
   let names = 0;
+  let saved: { bytes: Uint8Array; ids: string[] } | undefined;
 
   const street = (index: number, lengthM = 120) =>
     straightRoute({ lengthM, from: shifted(HOME, index * 70, 0) });
@@ -140,6 +143,21 @@ export async function runSchedule(seed: number) {
           await attempt({ phone, did: 'delete', id: walk.id }, () =>
             phones[phone].features.walks.delete(walk.id),
           );
+      },
+    ],
+    [
+      4,
+      async (phone) => {
+        const { backup, files, walks } = phones[phone].features;
+        const ids = (await walks.list()).map(({ id }) => id);
+        if (saved?.ids.length) {
+          for (const id of saved.ids) deeds.push({ phone, did: 'restore', id, done: false });
+          assert.equal((await backup.restore(fileOf('backup', saved.bytes))).status, 'done');
+          for (const id of saved.ids) deeds.push({ phone, did: 'restore', id, done: true });
+        } else {
+          const { result }: any = await backup.create();
+          saved = { ids, bytes: await readWhole(files, result.file.uri) };
+        }
       },
     ],
     [1, (phone) => attempt({ phone, did: 'erase here' }, phones[phone].features.eraser.eraseAll)],

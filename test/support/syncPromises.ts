@@ -9,6 +9,7 @@ export interface Deed {
     | 'record'
     | 'import'
     | 'revive'
+    | 'restore'
     | 'rename'
     | 'trim'
     | 'delete'
@@ -42,7 +43,7 @@ export function checkPromises(deeds: Deed[], final: Walk[]) {
     if (since(deed).some((later) => later.phone === phone && ERASURES.includes(later.did as never)))
       continue;
 
-    if (did === 'delete' && tried('revive', id).length === 0)
+    if (did === 'delete' && tried('revive', id).length + tried('restore', id).length === 0)
       assert(!walkOf(id), `${id} came back.`);
     if (did === 'revive' && deletions === 1) assert(copiesOf(id)[0], `${id} was deleted again.`);
     if (!id || deletions > 0) continue;
@@ -54,6 +55,6 @@ export function checkPromises(deeds: Deed[], final: Walk[]) {
 
   if (!firstErasure?.done || since(firstErasure).some(({ did }) => did === 'keep')) return;
   for (const { did, id } of deeds.slice(0, deeds.indexOf(firstErasure)))
-    if (did === 'upload' && tried('record', id).length > 0)
+    if (did === 'upload' && tried('record', id).length > 0 && tried('restore', id).length === 0)
       assert(!walkOf(id), `${id} outlived Delete all data.`);
 }

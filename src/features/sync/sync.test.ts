@@ -132,6 +132,16 @@ describe('two imports of one outing', () => {
     expect(records().filter(({ body }) => body)).toEqual([]);
   });
 
+  test('leave the other standing when one is taken back', async () => {
+    const { a, b } = await twoPhones();
+    const first = await a.importWalk(undefined, { title: 'From Health', steps: 700 });
+    const { id } = await b.importWalk(longer, { startedAt: first.startedAt });
+    await sync(a, b, a);
+    await b.features.walks.delete(id, { alone: true });
+    await sync(b, a);
+    for (const phone of [a, b]) expect(await walksOn(phone)).toEqual([first]);
+  });
+
   test('aren’t both lost when one replaced the other, and its deletion arrives last', async () => {
     const { a, b, files } = await twoPhones();
     const { id, startedAt } = await a.importWalk(longer);

@@ -73,7 +73,8 @@ export interface WalkStore {
   setMeasures(tx: Transaction, id: string, measures: Partial<WalkMeasures>): Promise<void>;
   /** For the walks that `fog.putLayer` or `fog.remove` named. */
   remeasureNewGround(tx: Transaction, ids: readonly string[]): Promise<void>;
-  delete(id: string): Promise<void>;
+  /** Its spare copies go too, unless `alone`: undoing an import brings back the copy that it hid. */
+  delete(id: string, options?: { alone: boolean }): Promise<void>;
 
   /** Runs inside the transaction of each change, for rows that must commit with it. */
   onWrite(hook: (tx: Transaction, event: WalkEvent) => Promise<void>): void;
@@ -216,9 +217,10 @@ export function createWalkStore(deps: Deps): WalkStore {
       await writer.update(tx, id, measures);
     },
     remeasureNewGround: writer.remeasureNewGround,
-    delete: (id) =>
+    delete: (id, options) =>
       change(id, async (tx, walk) => {
-        for (const copyId of [...(await spareIdsOf(tx, walk)), id]) {
+        const spareIds = options?.alone ? [] : await spareIdsOf(tx, walk);
+        for (const copyId of [...spareIds, id]) {
           await ledger.nextLife(tx, WALK_KIND, copyId);
           await applyDeletion(tx, copyId, 'edited');
         }
