@@ -1,11 +1,14 @@
-import { wrapLon, type LatLon } from '../../../src/geo/coordinates';
+import type { LatLon } from '../../../src/geo/coordinates';
 import { RADIANS } from '../../../src/geo/mercator';
 import type { Fix, Route, RouteSource } from '../../../src/geo/route';
-import { greatCircleM } from '../../../src/geo/sphere';
-import { createGpsNoise, shifted } from '../gpsNoise';
+import { shifted } from '../gpsNoise';
+import { HOME } from '../town/extent';
+import { lengthOf } from '../town/paths';
+import * as gps from '../town/streetWalks';
 
-/** Neubrandenburg's market square, on a Wednesday morning. */
-export const HOME: LatLon = { lat: 53.5574, lon: 13.261 };
+export { HOME };
+
+/** A Wednesday morning. */
 export const START_AT = Date.parse('2026-06-10T08:00:00Z');
 
 /** The corners of a way to walk. */
@@ -43,27 +46,13 @@ interface Recording extends Pace {
   seed?: number;
 }
 
-/** What a receiver carried along the path would report, with a fix on every corner. */
-export function fixesAlong(path: Path, options: Recording = {}): Fix[] {
-  const { startedAt = START_AT, speedMps = 1.4, stepM = 7, noiseM = 0, seed = 1 } = options;
-  const addNoise = createGpsNoise(seed);
-  const fixes: Fix[] = [];
-  let walkedM = 0;
-  path.forEach((to, index) => {
-    const from = path[index - 1] ?? to;
-    const legM = greatCircleM(from, to);
-    const steps = Math.max(1, Math.round(legM / stepM));
-    for (let step = 1; step <= steps; step++) {
-      const part = step / steps;
-      const t = startedAt + Math.round(((walkedM + legM * part) / speedMps) * 1000);
-      const lat = from.lat + (to.lat - from.lat) * part;
-      const lon = from.lon + wrapLon(to.lon - from.lon) * part;
-      const position = addNoise({ t, lat, lon }, noiseM);
-      fixes.push({ t, ...position, accuracyM: Math.max(4, noiseM), altitudeM: 20 });
-    }
-    walkedM += legM;
-  });
-  return fixes;
+/** The simulator's fixes, in equal steps to the very end, with defaults that keep a test short. */
+export function fixesAlong(path: Path, { stepM = 7, ...options }: Recording = {}): Fix[] {
+  const lengthM = lengthOf(path);
+  const spacingM = lengthM / Math.max(1, Math.round(lengthM / stepM));
+  return gps
+    .fixesAlong(path, { startedAt: START_AT, ...options, spacingM })
+    .map((fix) => ({ ...fix, altitudeM: 20 }));
 }
 
 /** The same as a route of one segment, for a walk that was recorded elsewhere. */
