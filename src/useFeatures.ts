@@ -18,7 +18,7 @@ export function useLive<T>(live: Live<T>): T {
   const subscribe = useCallback(
     (render: () => void) => {
       const renderIfSeen = () => foreground.get() && render();
-      const stops = [live.subscribe(renderIfSeen), foreground.subscribe(renderIfSeen)];
+      const stops = [live.subscribe(renderIfSeen), foreground.subscribe(render)];
       return () => stops.forEach((stop) => stop());
     },
     [live, foreground],
