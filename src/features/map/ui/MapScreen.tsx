@@ -5,9 +5,12 @@ import { Banner } from '../../../design/Banner';
 import { Button } from '../../../design/Button';
 import { floating, space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
+import type { JobState } from '../../../live/job';
+import { createLive } from '../../../live/live';
 import { formatDistance } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { ExploredChip } from '../../fog/ui/ExploredChip';
+import { isNews, type ImportReport } from '../../health/importReport';
 import { HealthImportBanner } from '../../health/ui/HealthImportBanner';
 import type { ActiveWalk } from '../../recording/activeWalk';
 import { useLiveRoute } from '../../recording/ui/useLiveRoute';
@@ -19,6 +22,7 @@ import { useShown } from './useShown';
 import { WalkingMap } from './WalkingMap';
 
 const NEIGHBOURHOOD_ZOOM = 15;
+const NO_IMPORT = createLive<JobState<ImportReport>>({ status: 'idle' });
 
 function WalkButton({ active }: { active: ActiveWalk | null }) {
   const { recorder, whereabouts, settings, haptics } = useFeatures();
@@ -50,7 +54,14 @@ function WalkButton({ active }: { active: ActiveWalk | null }) {
   );
 }
 
+/** A second card under the import's would cover the very fog that is lifting. */
+function useImportHasNews() {
+  const state = useShown(useFeatures().health?.importing.state ?? NO_IMPORT);
+  return state.status === 'done' ? isNews(state.result) : state.status !== 'idle';
+}
+
 export function MapScreen() {
+  const importHasNews = useImportHasNews();
   const active = useShown(useFeatures().recorder.active);
   const liveRoute = useLiveRoute(active);
   const subject = useShown(mapSubject);
@@ -79,7 +90,7 @@ export function MapScreen() {
               onDismiss={forgetSubject}
             />
           ) : (
-            viewport && <StreetsCard viewport={viewport} />
+            viewport && !importHasNews && <StreetsCard viewport={viewport} />
           )}
         </>
       )}

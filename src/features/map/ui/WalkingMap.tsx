@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../design/Button';
@@ -59,10 +67,11 @@ export function WalkingMap({ streetZoom, route, sight, top, tools, bottom }: Pro
   const places = useDiscoveryMarkers(viewport);
   const spots = useSpotMarkers(viewport);
   const photos = useMediaMarkers(viewport);
-  const markers = useMemo(
-    () => [...home, ...places, ...spots, ...photos, ...walker],
-    [home, places, spots, photos, walker],
+  // The fog comes first. Pins and chips follow in slices, between which React gives up the thread.
+  const pins = useDeferredValue(
+    useMemo(() => [...home, ...places, ...spots, ...photos], [home, places, spots, photos]),
   );
+  const markers = useMemo(() => [...pins, ...walker], [pins, walker]);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.fog }]}>
@@ -77,7 +86,7 @@ export function WalkingMap({ streetZoom, route, sight, top, tools, bottom }: Pro
           covered={{ top: topInset + TOUCH, bottom: bottomHeight }}
           lines={lines}
           markers={markers}
-          onViewport={setViewport}
+          onViewport={(next) => startTransition(() => setViewport(next))}
           onDrag={() => setFollowing(false)}
         />
       )}
