@@ -2,11 +2,13 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { messageOf } from '../../src/text/messageOf';
 import { explain, liftCurtain } from './frame/curtain';
+import { loadMapLibre } from './map/mapLibre';
 import { claimStorage } from './simulator/storage';
 
 async function boot() {
   await Promise.all([
     LoadSkiaWeb({ locateFile: (file) => `/vendor/${file}` }),
+    loadMapLibre(),
     claimStorage(() =>
       explain('Already open in another tab', 'Close that tab, and the app opens here by itself.'),
     ),

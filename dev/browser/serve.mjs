@@ -17,6 +17,8 @@ const VENDOR_FILES = {
   'heic-to.js': 'heic-to/dist/iife/heic-to.js',
   'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'maplibre-gl.css': 'maplibre-gl/dist/maplibre-gl.css',
+  'maplibre-gl.mjs': 'maplibre-gl/dist/maplibre-gl.mjs',
+  'mediabunny.mjs': 'mediabunny/dist/bundles/mediabunny.min.mjs',
   sqlite: '@sqlite.org/sqlite-wasm/dist',
 };
 

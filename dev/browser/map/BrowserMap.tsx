@@ -1,4 +1,3 @@
-import { Marker } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -16,12 +15,13 @@ import { Button, Close } from '../panel/controls';
 import { sendWalker } from '../simulator/outings';
 import { useSimulator, useValue } from '../simulator/simulator';
 import { borrowCanvas, returnCanvas, type Canvas } from './canvas';
+import { mapLibre } from './mapLibre';
 
 function Pin({ canvas, marker }: { canvas: Canvas; marker: MapMarker }) {
   const { lat, lon, label, anchor, onPress } = marker;
   const [pin] = useState(() => {
     const element = document.createElement('div');
-    return new Marker({
+    return new mapLibre.Marker({
       element,
       anchor: anchor === 'centre' ? 'center' : 'bottom',
       subpixelPositioning: true,
@@ -33,7 +33,8 @@ function Pin({ canvas, marker }: { canvas: Canvas; marker: MapMarker }) {
     return () => void pin.remove();
   }, [pin, canvas]);
 
-  const look = marker.render(() => undefined);
+  // As on a phone, each id is drawn once.
+  const [look] = useState(() => marker.render(() => undefined));
   return createPortal(
     onPress ? (
       <button className="map-marker" aria-label={label} onClick={onPress}>

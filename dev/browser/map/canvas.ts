@@ -1,16 +1,10 @@
 import type { FeatureCollection } from 'geojson';
-import {
-  Map as MapLibre,
-  setWorkerUrl,
-  type GeoJSONSource,
-  type StyleSpecification,
-} from 'maplibre-gl';
+import type { GeoJSONSource, StyleSpecification } from 'maplibre-gl';
 import { palettes, type Scheme } from '../../../src/design/palette';
 import { wrapLon, type Viewport } from '../../../src/geo/coordinates';
 import type { MapCamera, MapFill, MapLine } from '../../../src/services/mapView';
+import { mapLibre } from './mapLibre';
 import { baseLayers, baseSource, overlayLayers } from './style';
-
-setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 
 const EASE_MS = 450;
 const FLY_MS = 1400;
@@ -20,7 +14,7 @@ export type Canvas = ReturnType<typeof createCanvas>;
 
 /** One MapLibre map, in the app's terms. */
 function createCanvas(element: HTMLElement) {
-  const map = new MapLibre({
+  const map = new mapLibre.Map({
     container: element,
     attributionControl: false,
     trackResize: false,
@@ -50,9 +44,13 @@ function createCanvas(element: HTMLElement) {
   });
   // The base map loads first, and must not show without its fog.
   map.on('render', () => {
-    if (map.getSource('fills') && map.isSourceLoaded('fills')) element.style.opacity = '1';
+    if (element.style.opacity === '1' || !map.getSource('fills') || !map.isSourceLoaded('fills'))
+      return;
+    element.style.opacity = '1';
+    performance.mark('fog drawn');
   });
   map.on('dataloading', () => (element.ariaBusy = 'true'));
+  map.on('movestart', () => (element.ariaBusy = 'true'));
   map.on('idle', () => (element.ariaBusy = 'false'));
 
   return {

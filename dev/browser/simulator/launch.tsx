@@ -37,6 +37,7 @@ export async function launch() {
   await scenario?.before?.(phone);
 
   const services = browserServices(phone);
+  performance.mark('app started');
   const features = start(services, {
     MapView: BrowserMap,
     Frame: ({ children }) => (
