@@ -129,7 +129,7 @@ export function createImportStore({ db, ledger, changes, fog, walks }: ImportSto
       importId,
     );
     return [
-      ...walkIds.map((id) => () => walks.delete(id)),
+      ...walkIds.map((id) => () => walks.delete(id, { alone: true })),
       ...(await partIds(importId)).map((id) => removal('layer-part', id, writePart)),
       removal('import', importId, writeImport),
     ];
