@@ -38,8 +38,8 @@ export interface PhotoLibrary {
   requestAccess(): Promise<PhotoAccess>;
   /** Oldest first, both ends included. */
   takenBetween(range: TimeRange): Promise<LibraryAsset[]>;
-  /** Call it only with access, since iOS would otherwise prompt. */
-  watch(listener: (change: LibraryChange) => void): Unsubscribe;
+  /** Call it only with access, or iOS would prompt. Null is a change that the system can't list. */
+  watch(listener: (change: LibraryChange | null) => void): Unsubscribe;
   /** Adds a file from the camera. */
   save(uri: string): Promise<void>;
   /** Null once the asset is gone. */

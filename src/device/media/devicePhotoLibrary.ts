@@ -70,7 +70,10 @@ export function devicePhotoLibrary(
     },
 
     watch(listener) {
-      const subscription = library.addListener(({ insertedAssets = [], deletedAssets = [] }) => {
+      const subscription = library.addListener((event) => {
+        const { hasIncrementalChanges, insertedAssets = [], deletedAssets = [] } = event;
+        // Android lists no change, however small, and each photo would have every walk looked at.
+        if (!hasIncrementalChanges && platform === 'ios') return listener(null);
         const times = insertedAssets.map((id) => new Asset(id).getCreationTime().catch(() => null));
         void Promise.all(times).then((added) =>
           listener({ addedTimes: added.filter((t) => t !== null), removedRefs: deletedAssets }),

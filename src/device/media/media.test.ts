@@ -121,8 +121,10 @@ test('a change names capture times, even if one of its assets has gone again', a
   const changes = [];
   const stop = library.watch((change) => changes.push(change));
   for (const emit of library.listeners)
-    emit({ insertedAssets: ['new', 'gone'], deletedAssets: ['old'] });
+    emit({ hasIncrementalChanges: true, insertedAssets: ['new', 'gone'], deletedAssets: ['old'] });
   await vi.waitFor(() => expect(changes).toEqual([{ addedTimes: [5], removedRefs: ['old'] }]));
+  for (const emit of library.listeners) emit({ hasIncrementalChanges: false });
+  expect(changes[1]).toBeNull();
   stop();
   expect(library.listeners.size).toBe(0);
 });

@@ -8,6 +8,7 @@ import {
   type TestWalker,
 } from '../../../test/support/createTestWalker';
 import { greatCircleM } from '../../geo/sphere';
+import { DAY_MS, MINUTE_MS } from '../../time/localDate';
 
 const around = (centre, radiusM, zoom) => {
   const [low, high] = [shifted(centre, -radiusM, -radiusM), shifted(centre, radiusM, radiusM)];
@@ -76,6 +77,46 @@ test('the camera’s picture shows during the walk and stays with it', async () 
   expect(during).toHaveLength(1);
   expect(await media.ofWalk(id)).toEqual(during);
 });
+
+test.each(['paused', 'ended where it stopped'])(
+  'a walk that is %s keeps the photos taken on arriving, and no later ones',
+  async (how) => {
+    const walker = await photographer();
+    const { media, recorder } = walker.features;
+    await recorder.start();
+    await walker.follow(straightRoute({ lengthM: 150 }));
+    if (how === 'paused') await recorder.pause();
+    for (const minutes of [2, 20]) {
+      await walker.wait(minutes * MINUTE_MS);
+      await media.capture();
+    }
+    const [arriving] = await media.ofActiveWalk();
+    const { id, endedAt } = await recorder.finish({ endWhereStopped: how !== 'paused' });
+    await walker.settle();
+    expect(arriving.takenAt).toBeGreaterThan(endedAt);
+    expect(await media.ofWalk(id)).toMatchObject([{ id: arriving.id }]);
+  },
+);
+
+test.each([
+  ['granted', 3],
+  ['limited', 400],
+])(
+  'with %s access, a photo that came while the app was closed joins a walk %i days old',
+  async (access, days) => {
+    const deaf = ({ photoLibrary }) => ({
+      photoLibrary: { ...photoLibrary, watch: () => () => {} },
+    });
+    const walker = await createTestWalker({ services: deaf });
+    walker.standIns.photoLibrary.answer.set(access);
+    await walker.features.media.requestAccess();
+    const startedAt = walker.clock.now() - days * DAY_MS;
+    const { id } = await walker.importWalk(undefined, { startedAt });
+    walker.standIns.photoLibrary.add([{ takenAt: startedAt, picked: true }]);
+    await walker.relaunch();
+    expect(await walker.features.media.ofWalk(id)).toHaveLength(1);
+  },
+);
 
 test('an item leaves with its asset, with a cut around it, or with its walk', async () => {
   const walker = await photographer();

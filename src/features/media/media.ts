@@ -13,6 +13,7 @@ import {
   type PhotoLibrary,
 } from '../../services/photoLibrary';
 import type { Clock, Lifecycle, System } from '../../services/system';
+import { DAY_MS } from '../../time/localDate';
 import type { Recorder } from '../recording/recorder';
 import type { WalkStore } from '../walks/walkStore';
 import { attachable, placeAssets } from './mediaItem';
@@ -20,6 +21,8 @@ import { createMediaStore } from './mediaStore';
 import { createScanner } from './scanner';
 
 const ACCESS_MARK = 'photoAccess';
+/** Photos from a friend or a separate camera mostly arrive within this time. */
+const LATE_PHOTOS_MS = 14 * DAY_MS;
 
 interface Deps {
   db: Database;
@@ -50,10 +53,21 @@ export function createMedia(deps: Deps) {
   let stopWatching: Unsubscribe | null = null;
   let activeId: string | undefined;
 
-  async function follow({ addedTimes, removedRefs }: LibraryChange) {
-    if (removedRefs.length > 0) await store.hideAssets(removedRefs);
-    if (addedTimes.length > 0) await scanner.queueWalksAt(addedTimes);
+  async function follow(change: LibraryChange | null) {
+    if (!change) await db.transaction((tx) => scanner.queueSince(tx, 0));
+    if (change?.removedRefs.length) await store.hideAssets(change.removedRefs);
+    if (change?.addedTimes.length) await scanner.queueWalksAt(change.addedTimes);
     changes.emit('library');
+  }
+
+  /** The library tells nothing of what changed while the app wasn't running. */
+  async function catchUp(current: PhotoAccess) {
+    const now = deps.clock.now();
+    if (current === 'granted')
+      await db.transaction((tx) => scanner.queueSince(tx, now - LATE_PHOTOS_MS));
+    if (current !== 'limited') return;
+    const picked = await photoLibrary.takenBetween({ startedAt: 0, endedAt: now });
+    await scanner.queueWalksAt(picked.map(({ takenAt }) => takenAt));
   }
 
   async function adopt(current: PhotoAccess) {
@@ -67,8 +81,9 @@ export function createMedia(deps: Deps) {
       if (current !== ((await readMark(db, ACCESS_MARK)) ?? 'undetermined'))
         await db.transaction(async (tx) => {
           await writeMark(tx, ACCESS_MARK, current);
-          if (canSeePhotos(current)) await scanner.queueAll(tx);
+          if (canSeePhotos(current)) await scanner.queueSince(tx, 0);
         });
+      else await catchUp(current);
     }
     scanner.wake();
   }

@@ -3,6 +3,7 @@ import type { Background } from '../../live/background';
 import type { Live } from '../../live/live';
 import { canSeePhotos, type PhotoAccess, type PhotoLibrary } from '../../services/photoLibrary';
 import type { Lifecycle } from '../../services/system';
+import { MINUTE_MS } from '../../time/localDate';
 import type { WalkStore } from '../walks/walkStore';
 import { attachable, placeAssets, type MediaItem } from './mediaItem';
 import type { MediaStore } from './mediaStore';
@@ -10,6 +11,12 @@ import type { MediaStore } from './mediaStore';
 const BATCH = 100;
 /** While an import keeps adding walks, they gather for this long and share one transaction. */
 const GATHER_MS = 200;
+/**
+ * A walk that is finished while paused, or where the walker stopped, ends before Finish was pressed.
+ * The photos taken on arriving still belong to it.
+ */
+const ARRIVAL_MS = 10 * MINUTE_MS;
+const LAST_MOMENT = `max(endedAt, iif(source = 'app', min(createdAt, endedAt + ${ARRIVAL_MS}), 0))`;
 
 interface Deps {
   db: Database;
@@ -49,7 +56,7 @@ export function createScanner(deps: Deps) {
 
   async function scanBatch(failed: number[]) {
     const batch = await db.all<Scan>(
-      `SELECT seq, walkId, startedAt, endedAt,
+      `SELECT seq, walkId, startedAt, ${LAST_MOMENT} AS endedAt,
          EXISTS (SELECT 1 FROM media WHERE media.walkId = walks.id) AS hasRecords
        FROM mediaScans CROSS JOIN walks ON walks.id = walkId
        WHERE seq NOT IN (SELECT value FROM json_each(?)) ORDER BY seq DESC LIMIT ${BATCH}`,
@@ -111,15 +118,18 @@ export function createScanner(deps: Deps) {
     async forget(tx: Transaction, walkId: string) {
       await tx.run('DELETE FROM mediaScans WHERE walkId = ?', [walkId]);
     },
-    async queueAll(tx: Transaction) {
-      await tx.run('REPLACE INTO mediaScans (walkId) SELECT id FROM walks ORDER BY startedAt');
+    async queueSince(tx: Transaction, since: number) {
+      await tx.run(
+        'REPLACE INTO mediaScans (walkId) SELECT id FROM walks WHERE startedAt >= ? ORDER BY startedAt',
+        [since],
+      );
       tx.afterCommit(wake);
     },
     async queueWalksAt(times: readonly number[]) {
       await db.run(
         `REPLACE INTO mediaScans (walkId) SELECT DISTINCT walks.id FROM json_each(?) CROSS JOIN walks
-         ON startedAt BETWEEN value - (SELECT max(endedAt - startedAt) FROM walks) AND value
-         AND endedAt >= value`,
+         ON startedAt BETWEEN value - ${ARRIVAL_MS} - (SELECT max(endedAt - startedAt) FROM walks) AND value
+         AND ${LAST_MOMENT} >= value`,
         [JSON.stringify(times)],
       );
       wake();
