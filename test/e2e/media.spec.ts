@@ -30,15 +30,22 @@ test('Acceptance 10: a photo is pinned where it was taken, and shared with the r
       .toBeLessThan(2);
   });
 
+  const rename = (title: string) =>
+    sim.run(
+      async ({ features: { walks } }, to) => walks.rename((await walks.list())[0].id, to),
+      title,
+    );
+  const preview = app.getByRole('img', { name: 'Preview of the route image' });
+  const drawn = () => preview.and(page.locator('[aria-busy="false"]')).screenshot();
+  // Hebrew, because the app bundles none and even a bare system has it.
+  await rename('טיול');
+
   await pin.click({ position: { x: 35, y: 20 } });
   await expect(app.getByRole('img', { name: 'Photo', exact: true })).toBeVisible();
   await expectAccessible(page);
   await app.getByRole('button', { name: 'Open walk' }).click();
   await app.getByRole('button', { name: 'Share', exact: true }).click();
-  await expect(app.getByRole('img', { name: 'Preview of the route image' })).toHaveAttribute(
-    'aria-busy',
-    'false',
-  );
+  const firstPicture = await drawn();
   await expect(app.getByRole('switch', { name: 'Show everything' })).not.toBeChecked();
   await expect(app.getByRole('checkbox', { name: /Photo taken at/ })).toBeChecked();
   await expectAccessible(page);
@@ -49,6 +56,12 @@ test('Acceptance 10: a photo is pinned where it was taken, and shared with the r
   expect(others.map(({ mimeType, bytes }) => [mimeType, bytes.readUInt16BE(0)])).toEqual([
     ['image/jpeg', 0xffd8],
   ]);
+
+  await test.step('two titles in that script differ, as two rows of boxes would not', async () => {
+    await rename('הרים');
+    await expect.poll(async () => (await drawn()).equals(firstPicture)).toBe(false);
+    expect((await drawn()).equals(firstPicture)).toBe(false);
+  });
 });
 
 test('a walk’s clip plays, and the copies of its own files carry no position', async ({

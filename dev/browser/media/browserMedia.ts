@@ -3,6 +3,7 @@ import { writeWhole } from '../../../src/services/files';
 import type { AssetUris } from '../../../src/services/photoLibrary';
 import type { VideoEncoder } from '../../../src/services/videoEncoder';
 import type { StandIns } from '../../stand-ins/standIns';
+import { canvasTypesetter } from './canvasTypesetter';
 import { LANDSCAPES, paintLandscape } from './landscape';
 import { decodePhoto, jpegOf, photoMetadata } from './photos';
 
@@ -61,6 +62,7 @@ export function browserMedia({ photoLibrary, camera, files }: StandIns) {
 
   return {
     videoEncoder,
+    fallbackTypesetter: canvasTypesetter,
     camera: {
       ...camera,
       choosePhoto: async () =>

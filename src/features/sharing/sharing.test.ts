@@ -75,6 +75,29 @@ test('a place has one shifted circle, for every walk, launch and phone', async (
   expect(await circlesOf(await createTestWalker(), HOME)).not.toEqual(circles);
 });
 
+test('a walk that only calls at home hides it too, in home’s own circle', async () => {
+  const walker = await createTestWalker();
+  const { prepare } = walker.features.sharing;
+  const fromHome = () => walker.importWalk(loopRoute({ sideM: 100 }));
+  const errand = await walker.importWalk(
+    pathThrough([
+      [-700, 0],
+      [0, 0],
+      [0, 700],
+    ]),
+  );
+  const {
+    circles: [home],
+  } = await prepare((await fromHome()).id, HIDDEN);
+  expect((await prepare(errand.id, HIDDEN)).circles).toHaveLength(2);
+
+  await fromHome();
+  await fromHome();
+  const { circles, trace } = await prepare(errand.id, HIDDEN);
+  expect(circles.slice(2)).toEqual([home]);
+  expect(Math.min(...trace.flat().map((at) => greatCircleM(at, HOME)))).toBeGreaterThan(119);
+});
+
 test('it asks first only when less than half of the route would remain', async () => {
   const walker = await createTestWalker();
   const { prepare } = walker.features.sharing;
@@ -122,7 +145,9 @@ test('nothing is shared after Cancel, or if a copy fails', async () => {
 
   await Promise.all([sharing.shareWalk(walk, drawPng, []), sharing.job.cancel()]);
   await expect(
-    sharing.shareWalk(walk, drawPng, [{ kind: 'photo', assetRef: 'gone' }]),
-  ).rejects.toThrow('no longer');
+    sharing.shareWalk(walk, drawPng, [
+      { kind: 'photo', assetRef: 'gone', takenAt: walk.startedAt },
+    ]),
+  ).rejects.toThrow(/^The photo taken at .* Untick it/);
   expect(walker.standIns.outbox.items.get()).toEqual([]);
 });

@@ -6,6 +6,8 @@ import { readWhole, writeWhole, type Files } from '../../services/files';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import type { SharedFile, ShareSheet } from '../../services/shareSheet';
 import type { Clock, System } from '../../services/system';
+import type { Typesetter } from '../../services/typesetter';
+import { formatTime } from '../../text/format';
 import type { MediaItem } from '../media/mediaItem';
 import type { Eraser } from '../settings/eraser';
 import type { Towns } from '../towns/towns';
@@ -13,7 +15,8 @@ import type { Walk } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
 import { createPrivacyCircles } from './privacyCircles';
 import { createShareJob } from './shareJob';
-import { endsOf, lengthM, traceOf, withoutCircles, type Trace } from './trace';
+import { endsOf, isHidden, lengthM, traceOf, withoutCircles, type Trace } from './trace';
+import { usualEnds } from './usualEnds';
 
 /** The long side of a 12-megapixel photo. */
 const PHOTO_SIDE = 4032;
@@ -28,6 +31,7 @@ interface Deps {
   eraser: Eraser;
   photoLibrary: PhotoLibrary;
   shareSheet: ShareSheet;
+  fallbackTypesetter?: Typesetter;
   walks: WalkStore;
   towns: Towns;
 }
@@ -67,7 +71,14 @@ export function createSharing(deps: Deps) {
     }
     if (privacy.showEverything) return { walks: traced, circles: [], mostlyHidden: false };
 
-    const circles = await circlesAround(traced.flatMap(({ trace }) => endsOf(trace)));
+    // A walk that only calls at home would otherwise show a spur that ends on the doorstep.
+    const passed = (await usualEnds(walks)).filter((place) =>
+      traced.some(({ trace }) => trace.some((line) => line.some((at) => isHidden(at, [place])))),
+    );
+    const circles = await circlesAround([
+      ...traced.flatMap(({ trace }) => endsOf(trace)),
+      ...passed,
+    ]);
     let [wholeM, shownM] = [0, 0];
     for (const each of traced) {
       wholeM += lengthM(each.trace);
@@ -95,6 +106,7 @@ export function createSharing(deps: Deps) {
 
   return {
     job,
+    fallbackTypesetter: deps.fallbackTypesetter,
     disclose,
     canShare: ({ kind }: MediaItem) => kind === 'photo' || !!photoLibrary.copyVideo,
 
@@ -124,7 +136,13 @@ export function createSharing(deps: Deps) {
         for (const item of items) {
           report(ready.length, items.length + 1);
           await checkpoint();
-          ready.push(await bareCopy(item, `${stem}-${ready.length}`));
+          const copy = bareCopy(item, `${stem}-${ready.length}`).catch((cause: unknown) => {
+            const which = `The ${item.kind} taken at ${formatTime(item.takenAt, walk.utcOffsetMin)}`;
+            const advice =
+              'It may be deleted, or in iCloud and out of reach. Untick it to share the rest.';
+            throw new Error(`${which} couldn’t be copied. ${advice}`, { cause });
+          });
+          ready.push(await copy);
         }
         return ready;
       });

@@ -4,6 +4,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Failure, Loading } from '../../../design/States';
 import { radius, useColors } from '../../../design/theme';
 import { createJob } from '../../../live/job';
+import { useFeatures } from '../../../useFeatures';
 import { createPen, disposing, type Pen } from './drawing/pen';
 import { loadKit } from './loadKit';
 
@@ -27,6 +28,7 @@ interface Props {
 
 export function Preview({ label, size, maxScale = 1, draw }: Props) {
   const colors = useColors();
+  const { fallbackTypesetter } = useFeatures().sharing;
   const [image, setImage] = useState<SkImage | null>(null);
   const [shownBy, setShownBy] = useState<{ draw: PreviewDrawing } | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
@@ -40,7 +42,7 @@ export function Preview({ label, size, maxScale = 1, draw }: Props) {
     const source = { draw };
     void job
       .run(async ({ checkpoint, signal }) =>
-        disposing(createPen(await loadKit(), size, scale), async (pen) => {
+        disposing(createPen(await loadKit(fallbackTypesetter), size, scale), async (pen) => {
           function show() {
             if (signal.aborted) return;
             setImage(pen.snapshot());
@@ -52,7 +54,7 @@ export function Preview({ label, size, maxScale = 1, draw }: Props) {
       )
       .then((end) => end.status === 'failed' && setFailure(end));
     return () => void job.cancel();
-  }, [draw, size, scale, failure]);
+  }, [draw, size, scale, failure, fallbackTypesetter]);
 
   useEffect(() => () => void setTimeout(() => image?.dispose(), LINGER_MS), [image]);
 

@@ -59,8 +59,9 @@ export function ShareScreen() {
   const share = useAction(async () => {
     if (!shared || !draw || !(await options.confirm(shared))) return;
     const drawPng = async () =>
-      disposing(createPen(await loadKit(), PORTRAIT, EXPORT_SCALE), (pen) =>
-        draw(pen, false).then(pen.png),
+      disposing(
+        createPen(await loadKit(sharing.fallbackTypesetter), PORTRAIT, EXPORT_SCALE),
+        (pen) => draw(pen, false).then(pen.png),
       );
     await sharing.shareWalk(shared.walk, drawPng, chosen);
   });

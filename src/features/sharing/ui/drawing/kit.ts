@@ -1,5 +1,6 @@
 import type * as ReactNativeSkia from '@shopify/react-native-skia';
 import type { fontFiles } from '../../../../design/fonts';
+import type { Typesetter } from '../../../../services/typesetter';
 
 export type FontName = keyof typeof fontFiles;
 
@@ -23,6 +24,7 @@ export type Kit = ReturnType<typeof createKit>;
 export function createKit(
   library: SkiaLibrary,
   fonts: Iterable<readonly [string, ReactNativeSkia.SkData]>,
+  fallback?: Typesetter,
 ) {
   const { Skia } = library;
   const provider = Skia.TypefaceFontProvider.Make();
@@ -34,5 +36,5 @@ export function createKit(
   // On a phone, paragraphs fall back to the system's fonts for other scripts and emoji, and shape
   // them. `drawText` would draw boxes.
   const typesetter = Skia.ParagraphBuilder.Make({ maxLines: 1, ellipsis: '…' }, provider);
-  return { library, typesetter };
+  return { library, typesetter, fallback };
 }

@@ -137,12 +137,14 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
       const dashDeg = 180 / Math.ceil(radius / 4);
       for (const centre of circles.map(pointOf)) {
         const around = grown({ ...centre, width: 0, height: 0 }, radius);
+        const [x, y] = [centre.x - box.x, centre.y - box.y];
+        const margin = Math.min(x, y, box.width - x, box.height - y);
         const dashes: Outline = (path) => {
           for (let deg = 0; deg < 359; deg += 2 * dashDeg) path.addArc(around, deg, dashDeg);
         };
         onto.within(box, CORNER, () => {
           onto.shape(dashes, { color: look.secondary, stroke: Math.min(3.5, radius / 4) });
-          if (radius > 80)
+          if (radius > 80 && margin > 80)
             onto.text('HIDDEN', centre, { ...capitals(look.text, 28), align: 'centre' });
         });
       }

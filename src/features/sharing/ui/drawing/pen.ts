@@ -70,6 +70,8 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
     fontSize: number,
     within: number,
   ) {
+    const line = kit.fallback?.(text, { font, fontSize, color, within });
+    if (line) return line;
     typesetter.reset();
     typesetter.pushStyle({
       // The rounded face has no Greek.
