@@ -18,6 +18,7 @@ import type { ShareSheet } from './shareSheet';
 import type { DatabaseFile } from './sql';
 import type { Clock, Haptics, Lifecycle, Network, System } from './system';
 import type { TileSource } from './tileSource';
+import type { Typesetter } from './typesetter';
 import type { VideoEncoder } from './videoEncoder';
 import type { WatchLink } from './watchLink';
 import type { WeatherProvider } from './weatherProvider';
@@ -54,6 +55,9 @@ export interface Services {
   watchLink?: WatchLink;
   liveActivity?: LiveActivity;
   videoEncoder?: VideoEncoder;
+
+  /** For a Skia that can't reach the system's fonts, as in a browser. */
+  fallbackTypesetter?: Typesetter;
 
   // The release entry has neither.
   weatherProvider?: WeatherProvider;
