@@ -104,7 +104,8 @@ export function createMerge({ db, ledger }: MergeDeps, work: Work) {
       const kind = ledger.kinds.get(record.kind)!;
       const spare = walk.isSpare && !kind.staysWithSpare && (await readSpare(tx, walkId));
       if (!spare) return mergeVersion(tx, { ...record, life: 0 }, cloudKey);
-      if (body && id === walkId) await handOver(tx, ledger, { spare, kind, body });
+      if (body && id === walkId)
+        await handOver(tx, ledger, { from: spare, attachments: [{ kind, body }] });
     }
     if (walk && walk.life >= life) await retireFile(tx, cloudKey);
     else

@@ -1,11 +1,11 @@
 import { first, type Transaction } from '../../db/database';
 import type { Ledger, RecordBody, RecordKind } from '../../db/ledger';
-import { packRoute, unpackRoute } from '../../geo/packedRoute';
+import { unpackRoute } from '../../geo/packedRoute';
 import type { TimeRange } from '../../geo/route';
 import type { Sql, SqlValue } from '../../services/sql';
 import { duplicatesOf, isSameOuting, isSpareCopy } from './duplicates';
 import type { Walk } from './walk';
-import { overlapsIn, readRoute, walksDuring } from './walkRows';
+import { overlapsIn, readPackedRoute, readRoute, walksDuring } from './walkRows';
 import { UNTOUCHED, type WalkFacts, type WalkWriter } from './walkWriter';
 
 /**
@@ -65,34 +65,54 @@ export async function spareIdsOf(sql: Sql, walk: Walk) {
   return ids;
 }
 
-/** Gives a spare's weather or heart rate to the copy that is shown, unless that has its own. */
+interface Attachment {
+  kind: RecordKind<unknown>;
+  body: RecordBody<unknown>;
+}
+
+/** Gives a copy's weather and heart rate to the one that is shown, unless that has its own. */
 export async function handOver(
   tx: Transaction,
   ledger: Ledger,
-  { spare, kind, body }: { spare: SpareWalk; kind: RecordKind<unknown>; body: RecordBody<unknown> },
+  { from, attachments }: { from: SpareWalk; attachments: Attachment[] },
 ) {
-  const [shown] = await duplicatesOf(tx, spare.id, unpackRoute(spare.packed));
-  if (!shown || (await kind.read(tx, shown.id))) return;
-  await kind.write(tx, shown.id, body);
-  await ledger.observed(tx, kind.name, shown.id);
+  const [shown] = await duplicatesOf(tx, from.id, unpackRoute(from.packed));
+  for (const { kind, body } of attachments) {
+    if (!shown || (await kind.read(tx, shown.id))) continue;
+    await kind.write(tx, shown.id, body);
+    await ledger.observed(tx, kind.name, shown.id);
+  }
 }
 
-/**
- * Call the result whenever a walk comes, goes or is first edited. It decides from the synced
- * records alone, so every phone sets the same copies aside, in whatever order they arrived.
- */
+/** Decides from the synced records alone, so that every phone sets the same copies aside. */
 export function createSpareSorter(ledger: Ledger, writer: WalkWriter) {
-  async function setAside(tx: Transaction, walk: Walk) {
-    const spare = { ...walk, packed: packRoute(await readRoute(tx, walk.id)) };
+  async function estateOf(tx: Transaction, walk: Walk) {
+    const attachments: Attachment[] = [];
     for (const kind of ledger.kinds.values()) {
       const body = kind.walkIdOf && !kind.staysWithSpare && (await kind.read(tx, walk.id));
-      if (body) await handOver(tx, ledger, { spare, kind, body });
+      if (body) attachments.push({ kind, body });
     }
-    await putSpare(tx, spare);
-    await writer.remove(tx, walk, 'merged');
+    return { from: { ...walk, packed: (await readPackedRoute(tx, walk.id))! }, attachments };
   }
 
-  return async function sortSpares(tx: Transaction, span: TimeRange) {
+  async function setAside(tx: Transaction, walk: Walk) {
+    const estate = await estateOf(tx, walk);
+    await putSpare(tx, estate.from);
+    await writer.remove(tx, walk, 'merged');
+    await handOver(tx, ledger, estate);
+  }
+
+  /** A spare copy may take the walk's place. */
+  async function removeShown(tx: Transaction, walk: Walk, cause: WalkCause) {
+    const estate = (await sparesDuring(tx, walk)).length > 0 && (await estateOf(tx, walk));
+    await writer.remove(tx, walk, cause);
+    if (!estate) return;
+    await sortSpares(tx, walk);
+    await handOver(tx, ledger, estate);
+  }
+
+  /** Call it whenever a walk comes, goes or is first edited. */
+  async function sortSpares(tx: Transaction, span: TimeRange) {
     const contested = await first(
       tx,
       `SELECT 1 WHERE (SELECT count(*) FROM walks WHERE ${overlapsIn('walks')}) > 1
@@ -108,5 +128,7 @@ export function createSpareSorter(ledger: Ledger, writer: WalkWriter) {
     }
     for (const walk of await walksDuring(tx, span))
       if (await isSpare(tx, walk)) await setAside(tx, walk);
-  };
+  }
+
+  return { sortSpares, removeShown };
 }

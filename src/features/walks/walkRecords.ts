@@ -39,7 +39,7 @@ const readShownOrSpare = async (sql: Sql, id: string) =>
 
 /** Registers the kinds of record that make up a walk. */
 export function createWalkRecords(ledger: Ledger, writer: WalkWriter) {
-  const sortSpares = createSpareSorter(ledger, writer);
+  const { sortSpares, removeShown } = createSpareSorter(ledger, writer);
 
   /** Call it once the ledger lists the new value. */
   async function applyField<Field extends SyncedField>(
@@ -70,7 +70,8 @@ export function createWalkRecords(ledger: Ledger, writer: WalkWriter) {
     const walk = await readShownOrSpare(tx, id);
     if (!walk) return;
     for (const field of SYNCED_FIELDS) await ledger.dropped(tx, fieldKind(field), id);
-    await ('packed' in walk ? removeSpare(tx, id) : writer.remove(tx, walk, cause));
+    if (!('packed' in walk)) return removeShown(tx, walk, cause);
+    await removeSpare(tx, id);
     await sortSpares(tx, walk);
   }
 
