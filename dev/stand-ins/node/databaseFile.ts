@@ -1,12 +1,14 @@
 import { pathToFileURL } from 'node:url';
 import sqlite from 'node-sqlite3-wasm';
-import type { DatabaseFile, SqlValue } from '../../../src/services/sql';
+import { reuseStatements, type Statement } from '../../../src/services/reuseStatements';
+import type { DatabaseFile } from '../../../src/services/sql';
 
 export const IN_MEMORY = ':memory:';
 
 /** Real SQLite, in a real file unless the path is `IN_MEMORY`. */
 export function nodeDatabaseFile(path: string) {
   let connection: sqlite.Database | undefined;
+  const prepared = new Set<sqlite.Statement>();
 
   function connect() {
     if (connection?.isOpen) return connection;
@@ -18,7 +20,21 @@ export function nodeDatabaseFile(path: string) {
     return connection;
   }
 
+  function finalize(statement: sqlite.Statement) {
+    if (prepared.delete(statement)) statement.finalize();
+  }
+
+  function statementOf(statement: sqlite.Statement): Statement {
+    prepared.add(statement);
+    return {
+      run: async (params) => statement.run(params),
+      all: async (params) => statement.all(params),
+      finalize: async () => finalize(statement),
+    };
+  }
+
   function close() {
+    prepared.forEach(finalize);
     if (connection?.isOpen) connection.close();
   }
 
@@ -27,9 +43,7 @@ export function nodeDatabaseFile(path: string) {
       const db = connect();
       return {
         exec: async (script) => db.exec(script),
-        run: async (statement, params = []) => db.run(statement, [...params]),
-        all: async <Row>(statement: string, params: readonly SqlValue[] = []) =>
-          db.all(statement, [...params]) as Row[],
+        ...reuseStatements((text) => statementOf(db.prepare(text))),
       };
     },
     rawFiles: async () => [pathToFileURL(path).href],
