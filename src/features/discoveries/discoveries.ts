@@ -57,7 +57,7 @@ export function createDiscoveries(deps: Deps) {
   const vicinity = createLive<LatLon | null>(null);
   const reached = createSignal<Discovery>();
   let marked = createMemo<Lookup, Discovery[]>(1);
-  /** In a pocket a batch of fixes may cost only one transaction, so these wait for another's. */
+  /** In a pocket a batch of fixes may cost only one transaction, so these go with the next batch. */
   const unsaved = new Map<string, Collected>();
 
   async function addUnsaved(tx: Transaction) {
@@ -119,6 +119,7 @@ export function createDiscoveries(deps: Deps) {
   });
 
   const saveSoon = () => unsaved.size > 0 && background.run(() => inTurn(saveUnlessPocketed));
+  recorder.onSave(addUnsaved);
   foreground.subscribe(saveSoon);
   recorder.active.subscribe(saveSoon);
 
