@@ -14,6 +14,8 @@ test.each([
   ['Potsdam', 52.3989, 13.0657, 'Potsdam', true, 'Europe/Berlin'],
   ['Ealing', 51.513, -0.305, 'London', true, 'Europe/London'],
   ['Times Square', 40.758, -73.9855, 'New York City', true, 'America/New_York'],
+  ['Brooklyn', 40.6782, -73.9442, 'New York City', true, 'America/New_York'],
+  ['Nerima', 35.7356, 139.6517, 'Tokyo', true, 'Asia/Tokyo'],
   ['Bondi', -33.8915, 151.2767, 'Sydney', true, 'Australia/Sydney'],
   ['a field in Kansas', 38.68, -100.6, 'Dighton', false, 'America/Chicago'],
   ['the North Pole', 90, 0, 'Longyearbyen', false, 'Arctic/Longyearbyen'],
