@@ -49,8 +49,8 @@ function* play(walks: readonly TracedWalk[], frames: number, tally: Tally) {
 }
 
 /**
- * Home comes first, then each trip, then a finale with no place of its own, which counts the walks
- * that had no map. The scenes share one tally, so they must be played in order.
+ * Home comes first, then the trips by date, then a finale with no place of its own, which counts the
+ * walks that had no map. The scenes share one tally, so they must be played in order.
  */
 export function scenes(recap: Recap) {
   const tally = emptyTally();
@@ -71,7 +71,9 @@ export function scenes(recap: Recap) {
     return { place, frames, moments: moments() };
   }
 
-  const framed = recap.places.slice(0, FRAMED_PLACES);
+  const arrival = ({ walks }: Place) => walks[0]!.walk.startedAt;
+  const trips = recap.places.slice(1, FRAMED_PLACES).sort((a, b) => arrival(a) - arrival(b));
+  const framed = [...recap.places.slice(0, 1), ...trips];
   const played = new Set(framed.flatMap(({ walks }) => walks));
   const others = recap.walks.filter((walk) => !played.has(walk));
   const [home, trip] =

@@ -168,6 +168,12 @@ export function createRecapSheet(pen: Pen, layout: Layout, drawing: RecapDrawing
     const width = COLUMN - columns * (tripWidth + GAP);
     const map = await drawPlace(home, { ...stage, width });
     if (home) drawCaption(pen, drawing, map, home.name, captionSize);
+    else
+      pen.text(
+        'Kept under fog',
+        { x: stage.x + width / 2, y: stage.y + stage.height * 0.4 },
+        { font: 'Rounded', size: 48, color: look.secondary, align: 'centre' },
+      );
 
     const label = captionSize * 2.25;
     const pitch = (stage.height + label) / Math.ceil(trips.length / columns);
