@@ -6,12 +6,12 @@ import type { StandIns } from '../../stand-ins/standIns';
 import { canvasTypesetter } from './canvasTypesetter';
 import { LANDSCAPES, paintLandscape } from './landscape';
 import { decodePhoto, jpegOf, photoMetadata } from './photos';
+import { videos } from './videos';
 
 const STILL_SIDE = 1280;
 
 /** The user's own files lie outside the app's folders, as a phone's photo library does. */
 const shelf = () => caches.open('photo-library');
-const videos = () => import('./videos');
 
 /** A ref is `sample:kind:number:…` or `own:kind:key`. Samples repeat after a dozen scenes. */
 function sourceOf(ref: string) {

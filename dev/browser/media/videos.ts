@@ -1,29 +1,21 @@
-import {
-  ALL_FORMATS,
-  BlobSource,
-  BufferTarget,
-  CanvasSink,
-  CanvasSource,
-  Conversion,
-  Input,
-  Mp4OutputFormat,
-  Output,
-  StreamTarget,
-  VideoSample,
-  VideoSampleSource,
-} from 'mediabunny';
+import type * as Mediabunny from 'mediabunny';
 import { writeWhole, type Files } from '../../../src/services/files';
 import type { VideoFormat, VideoWriter } from '../../../src/services/videoEncoder';
+import { importVendor } from '../importVendor';
 import { paintLandscape } from './landscape';
 
 const CLIP = { seconds: 3, fps: 20 };
 
-const inputOf = (video: Blob) => new Input({ source: new BlobSource(video), formats: ALL_FORMATS });
-const inMemory = () => new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+let bunny: typeof Mediabunny;
 
-export async function sampleClip(scene: number) {
+const inputOf = (video: Blob) =>
+  new bunny.Input({ source: new bunny.BlobSource(video), formats: bunny.ALL_FORMATS });
+const inMemory = () =>
+  new bunny.Output({ format: new bunny.Mp4OutputFormat(), target: new bunny.BufferTarget() });
+
+async function sampleClip(scene: number) {
   const canvas = new OffscreenCanvas(640, 480);
-  const source = new CanvasSource(canvas, { codec: 'avc', bitrate: 1_000_000 });
+  const source = new bunny.CanvasSource(canvas, { codec: 'avc', bitrate: 1_000_000 });
   const output = inMemory();
   output.addVideoTrack(source, { frameRate: CLIP.fps });
   await output.start();
@@ -35,14 +27,15 @@ export async function sampleClip(scene: number) {
   return new Blob([output.target.buffer!], { type: 'video/mp4' });
 }
 
-export async function firstFrame(video: Blob) {
+async function firstFrame(video: Blob) {
   const track = await inputOf(video).getPrimaryVideoTrack();
-  const frame = track && (await new CanvasSink(track).getCanvas(await track.getFirstTimestamp()));
+  const frame =
+    track && (await new bunny.CanvasSink(track).getCanvas(await track.getFirstTimestamp()));
   if (!frame) throw new Error('That video has no picture.');
   return frame.canvas;
 }
 
-export async function videoMetadata(video: Blob) {
+async function videoMetadata(video: Blob) {
   const { date, raw = {} } = await inputOf(video).getMetadataTags();
   // ISO 6709, such as +53.5571+013.2610/, under the iPhone's key or Android's.
   const stated = raw['com.apple.quicktime.location.ISO6709'] ?? raw['©xyz'];
@@ -54,32 +47,28 @@ export async function videoMetadata(video: Blob) {
   };
 }
 
-export async function bareCopy(files: Files, video: Blob, name: string) {
+async function bareCopy(files: Files, video: Blob, name: string) {
   const output = inMemory();
-  await (await Conversion.init({ input: inputOf(video), output, tags: {} })).execute();
+  await (await bunny.Conversion.init({ input: inputOf(video), output, tags: {} })).execute();
   return writeWhole(files, 'cache', name, new Uint8Array(output.target.buffer!));
 }
 
-export async function beginVideo(
-  files: Files,
-  name: string,
-  format: VideoFormat,
-): Promise<VideoWriter> {
+async function beginVideo(files: Files, name: string, format: VideoFormat): Promise<VideoWriter> {
   const { width, height, fps, bitsPerSecond } = format;
   const file = await files.create('cache', name);
-  const output = new Output({
+  const output = new bunny.Output({
     // Fragments are written front to back as they are made, so none waits in memory.
-    format: new Mp4OutputFormat({ fastStart: 'fragmented' }),
-    target: new StreamTarget(new WritableStream({ write: ({ data }) => file.write(data) })),
+    format: new bunny.Mp4OutputFormat({ fastStart: 'fragmented' }),
+    target: new bunny.StreamTarget(new WritableStream({ write: ({ data }) => file.write(data) })),
   });
-  const source = new VideoSampleSource({ codec: 'avc', bitrate: bitsPerSecond });
+  const source = new bunny.VideoSampleSource({ codec: 'avc', bitrate: bitsPerSecond });
   output.addVideoTrack(source, { frameRate: fps });
   await output.start();
 
   let frames = 0;
   return {
     async addFrame(pixels) {
-      const sample = new VideoSample(pixels, {
+      const sample = new bunny.VideoSample(pixels, {
         format: 'RGBX',
         codedWidth: width,
         codedHeight: height,
@@ -95,4 +84,9 @@ export async function beginVideo(
       await files.remove('cache', name);
     },
   };
+}
+
+export async function videos() {
+  bunny = await importVendor('mediabunny.mjs');
+  return { sampleClip, firstFrame, videoMetadata, bareCopy, beginVideo };
 }
