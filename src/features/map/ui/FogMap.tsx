@@ -9,6 +9,8 @@ import { cameraFor, type Frame, type Sight } from '../camera';
 import { useShown } from './useShown';
 
 const NONE: never[] = [];
+/** Redrawing more often would take the thread from the import itself. */
+const IMPORT_REDRAW_GAP_MS = 3000;
 
 export interface FogMapHandle {
   show(sight: Sight, options?: { animated: boolean }): void;
@@ -38,13 +40,13 @@ function MeasuredMap({
   onDrag,
   onPress,
 }: Props & { frame: Frame }) {
-  const { fog, MapView } = useFeatures();
+  const { fog, recorder, MapView } = useFeatures();
   const colors = useColors();
   const map = useRef<MapHandle>(null);
   const [initialCamera] = useState(() => cameraFor(start, frame));
   // Worked out here, so that the map's very first frame has its fog.
   const [viewport, setViewport] = useState(() => viewportOf(initialCamera, frame));
-  const revision = useShown(fog.revision);
+  const revision = useShown(fog.revision, recorder.active.get() ? undefined : IMPORT_REDRAW_GAP_MS);
 
   const fills = useMemo(() => {
     const bands = fog.outline(viewport);

@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
 import { Button } from '../../../design/Button';
@@ -55,13 +55,13 @@ function WalkButton({ active }: { active: ActiveWalk | null }) {
 }
 
 /** A second card under the import's would cover the very fog that is lifting. */
-function useImportHasNews() {
+function UnlessImporting({ children }: { children: ReactNode }) {
   const state = useShown(useFeatures().health?.importing.state ?? NO_IMPORT);
-  return state.status === 'done' ? isNews(state.result) : state.status !== 'idle';
+  const hasCard = state.status === 'done' ? isNews(state.result) : state.status !== 'idle';
+  return hasCard ? null : children;
 }
 
 export function MapScreen() {
-  const importHasNews = useImportHasNews();
   const active = useShown(useFeatures().recorder.active);
   const liveRoute = useLiveRoute(active);
   const subject = useShown(mapSubject);
@@ -90,7 +90,7 @@ export function MapScreen() {
               onDismiss={forgetSubject}
             />
           ) : (
-            viewport && !importHasNews && <StreetsCard viewport={viewport} />
+            <UnlessImporting>{viewport && <StreetsCard viewport={viewport} />}</UnlessImporting>
           )}
         </>
       )}

@@ -5,30 +5,33 @@ import { useFeatures, useLive } from '../../../useFeatures';
 
 const REDRAW_GAP_MS = 250;
 
-/** Follows a value that is costly to draw: only on the screen in front, and a few times a second. */
-export function useShown<T>(live: Live<T>): T {
+/**
+ * Follows a value that is costly to draw: only on the screen in front, and a few times a second.
+ * While it keeps changing, the gap between redraws doubles up to `longestGapMs`.
+ */
+export function useShown<T>(live: Live<T>, longestGapMs = REDRAW_GAP_MS): T {
   const inFront = [useIsFocused(), useLive(useFeatures().lifecycle.foreground)].every(Boolean);
   const [shown, setShown] = useState(live.get);
 
   useEffect(() => {
     if (!inFront) return;
     let rest: ReturnType<typeof setTimeout> | undefined;
-    function show() {
+    function show(gapMs: number) {
       if (rest) return;
       const value = live.get();
       setShown(value);
       rest = setTimeout(() => {
         rest = undefined;
-        if (live.get() !== value) show();
-      }, REDRAW_GAP_MS);
+        if (live.get() !== value) show(Math.min(2 * gapMs, longestGapMs));
+      }, gapMs);
     }
     setShown(live.get());
-    const stop = live.subscribe(show);
+    const stop = live.subscribe(() => show(REDRAW_GAP_MS));
     return () => {
       stop();
       clearTimeout(rest);
     };
-  }, [live, inFront]);
+  }, [live, inFront, longestGapMs]);
 
   return shown;
 }
