@@ -11,8 +11,10 @@ import { useFeatures, useLive } from '../../../useFeatures';
 import type { Walk } from '../walk';
 import { walkTitle } from '../walkTitle';
 
+const THUMBNAIL_SIZE = 76;
+
 /** The route as a path cleared through fog. */
-export function Thumbnail({ path, size = 76 }: { path: string; size?: number }) {
+export function Thumbnail({ path, size = THUMBNAIL_SIZE }: { path: string; size?: number }) {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.fog }]}>
@@ -24,6 +26,11 @@ export function Thumbnail({ path, size = 76 }: { path: string; size?: number }) 
       </Svg>
     </View>
   );
+}
+
+export function BlankWalkCard() {
+  const height = THUMBNAIL_SIZE + 2 * space.s;
+  return <View style={[styles.card, { height, backgroundColor: useColors().card }]} />;
 }
 
 export const WalkCard = memo(function WalkCard({ walk }: { walk: Walk }) {

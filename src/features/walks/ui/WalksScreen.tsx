@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../design/Button';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
 import { Segmented } from '../../../design/Segmented';
 import { Stat, Stats } from '../../../design/Stat';
 import { Empty, Loaded } from '../../../design/States';
-import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
-import { formatCount, formatDate, formatDistance } from '../../../text/format';
+import { formatCount, formatDistance } from '../../../text/format';
 import { dateIn, periodAround, type DateRange, type Period } from '../../../time/localDate';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { useTotals, useWalkPages } from './queries';
-import { WalkCard } from './WalkCard';
+import { WalkList } from './WalkList';
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -70,33 +69,12 @@ export function WalksScreen() {
           walks.length === 0 ? (
             <NoWalks period={period} />
           ) : (
-            <FlatList
-              data={walks}
-              keyExtractor={(walk) => walk.id}
-              ListHeaderComponent={<Totals dates={dates} />}
-              renderItem={({ item, index }) => (
-                <View style={styles.item}>
-                  {walks[index - 1]?.localDate.slice(0, 7) !== item.localDate.slice(0, 7) && (
-                    <Text
-                      role="heading"
-                      aria-level={2}
-                      variant="headline"
-                      color="secondary"
-                      style={styles.month}
-                    >
-                      {formatDate(item.localDate, 'month')}
-                    </Text>
-                  )}
-                  <WalkCard walk={item} />
-                </View>
-              )}
+            <WalkList
+              walks={walks}
+              header={<Totals dates={dates} />}
               onEndReached={() =>
                 pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })
               }
-              initialNumToRender={7}
-              maxToRenderPerBatch={4}
-              windowSize={7}
-              contentContainerStyle={styles.list}
             />
           )
         }
@@ -108,7 +86,4 @@ export function WalksScreen() {
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   filter: { paddingHorizontal: space.l, paddingBottom: space.m },
-  list: { paddingHorizontal: space.l, paddingBottom: space.xl },
-  item: { paddingTop: space.s },
-  month: { paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.s },
 });

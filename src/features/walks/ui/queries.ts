@@ -30,6 +30,8 @@ export function useTotals(dates: DateRange | undefined) {
   return useStored({ key: ['walks', 'totals', dates], topics, read: () => walks.totals(dates) });
 }
 
+const joined = ({ pages }: { pages: Walk[][] }) => pages.flat();
+
 export function useWalkPages(dates: DateRange | undefined) {
   const { walks } = useFeatures();
   return useInfiniteQuery({
@@ -38,7 +40,7 @@ export function useWalkPages(dates: DateRange | undefined) {
     queryFn: ({ pageParam }) => walks.list({ dates, before: pageParam, limit: PAGE }),
     initialPageParam: undefined as Walk | undefined,
     getNextPageParam: (page) => page[PAGE - 1],
-    select: ({ pages }) => pages.flat(),
+    select: joined,
   });
 }
 
