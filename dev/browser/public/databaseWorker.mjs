@@ -3,6 +3,7 @@ import initSqlite from './vendor/sqlite/index.mjs';
 
 const RELEASE_POLL_MS = 40;
 
+const statements = new Map();
 let pool;
 let db;
 
@@ -21,6 +22,20 @@ async function untilReleased(entry) {
   }
 }
 
+/** A statement stays prepared, under the client's number for it, until it is finalized. */
+function all(number, sql, params) {
+  if (!statements.has(number)) statements.set(number, db.prepare(sql));
+  const statement = statements.get(number);
+  const rows = [];
+  if (params.length > 0) statement.bind(params);
+  for (let names; statement.step();) {
+    names ??= statement.getColumnNames();
+    rows.push(Object.fromEntries(names.map((name, column) => [name, statement.get(column)])));
+  }
+  statement.reset(true);
+  return rows;
+}
+
 const methods = {
   async open(directory, path) {
     const root = await navigator.storage.getDirectory();
@@ -34,8 +49,15 @@ const methods = {
     );
   },
   exec: (script) => void db.exec(script),
-  run: (sql, bind) => ({ changes: db.exec({ sql, bind }).changes() }),
-  all: (sql, bind) => db.selectObjects(sql, bind),
+  all,
+  run(...statement) {
+    all(...statement);
+    return { changes: db.changes() };
+  },
+  finalize(number) {
+    statements.get(number)?.finalize();
+    statements.delete(number);
+  },
   exportFiles: () => pool.getFileNames().map((path) => [path, pool.exportFile(path)]),
 };
 

@@ -1,4 +1,5 @@
 import { writeWhole, type Files } from '../../../src/services/files';
+import { reuseStatements } from '../../../src/services/reuseStatements';
 import type { DatabaseFile } from '../../../src/services/sql';
 
 interface Reply {
@@ -15,6 +16,7 @@ export function browserDatabaseFile(phoneName: string, files: Files): DatabaseFi
   const worker = new Worker('/databaseWorker.mjs', { type: 'module' });
   const waiting = new Map<number, (reply: Reply) => void>();
   let lastId = 0;
+  let lastStatement = 0;
 
   worker.onmessage = ({ data }: MessageEvent<Reply>) => waiting.get(data.id)?.(data);
   worker.onerror = () =>
@@ -36,8 +38,14 @@ export function browserDatabaseFile(phoneName: string, files: Files): DatabaseFi
       await call('open', `${phoneName}-database`, '/walks.db');
       return {
         exec: (script) => call('exec', script),
-        run: (statement, params) => call('run', statement, params),
-        all: (statement, params) => call('all', statement, params),
+        ...reuseStatements((text) => {
+          const number = ++lastStatement;
+          return {
+            run: (params) => call('run', number, text, params),
+            all: (params) => call('all', number, text, params),
+            finalize: () => call('finalize', number),
+          };
+        }),
       };
     },
     async rawFiles() {

@@ -58,7 +58,7 @@ export function createPhone() {
       foreground.set(wasInFront);
     },
     switchTo(other: PhoneName) {
-      // Two ten-year cell sets would overflow localStorage, and the app rebuilds a missing one.
+      // Two large cell sets could overflow localStorage, and the app rebuilds a missing one.
       cellStore.clearAll();
       chosen.set(other);
       relaunch();
