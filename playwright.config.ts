@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/e2e/support/chromium';
+import { launchOptions } from './test/e2e/support/chromium';
 
 const port = process.env.PORT ?? '8089';
 const baseURL = `http://localhost:${port}`;
@@ -21,14 +21,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
-        '--no-proxy-server',
-        '--disable-gpu',
-      ],
-    },
+    launchOptions,
   },
   webServer: {
     // Metro would spend over a second on every page load, joining the bundle again.

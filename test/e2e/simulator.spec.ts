@@ -50,7 +50,7 @@ test('a click sends the walker along streets, and fog and route draw though ever
   }).toPass({ timeout: 20_000 });
 });
 
-test('the panel places the walker, plays a GPX file and switches to the online map', async ({
+test('the panel places the walker, plays a GPX file, switches to the online map and resets', async ({
   page,
   app,
   sim,
@@ -107,4 +107,10 @@ test('the panel places the walker, plays a GPX file and switches to the online m
   await sim.reloadingBy(() => checks.getByRole('button', { name: 'Location denied' }).click());
   await expect(sim.panel.getByRole('note', { name: 'What to do next' })).toContainText('Check 9');
   await expect(app.getByRole('button', { name: 'Start walk' })).toBeDisabled();
+
+  page.once('dialog', (dialog) => void dialog.accept());
+  const device = await sim.section('Device');
+  await sim.reloadingBy(() => device.getByRole('button', { name: 'Reset' }).click());
+  expect(await sim.run(({ features }) => features.settings.get().onboarded)).toBe(false);
+  expect(await sim.run(({ services }) => services.location.access())).toBe('undetermined');
 });

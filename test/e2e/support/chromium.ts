@@ -5,7 +5,7 @@ const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrom
 const MAC_APPS = ['Chromium', 'Google Chrome'];
 
 /** Undefined leaves Playwright to use the browser that `npx playwright install` fetched. */
-export function findChromium(): string | undefined {
+function findChromium(): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const candidates = [
     ...COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command))),
@@ -13,3 +13,12 @@ export function findChromium(): string | undefined {
   ];
   return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
 }
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+    '--no-proxy-server',
+    '--disable-gpu',
+  ],
+};
