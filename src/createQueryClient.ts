@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { EVERY_TOPIC, type Changes } from './live/changes';
+import { sleep } from './live/sleep';
 import type { Lifecycle } from './services/system';
 
 /** An import saves many walks a second; screens follow at a calmer pace. */
@@ -47,9 +48,7 @@ export function createQueryClient({
     void client
       .cancelQueries(stale)
       .then(() => client.invalidateQueries(stale))
-      .then(
-        () => new Promise((resolve) => setTimeout(resolve, waiting.size > 0 ? REFRESH_GAP_MS : 0)),
-      )
+      .then(() => sleep(waiting.size > 0 ? REFRESH_GAP_MS : 0))
       .then(() => {
         resting = false;
         refresh();

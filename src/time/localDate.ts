@@ -1,3 +1,5 @@
+import type { Clock } from '../services/system';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -36,13 +38,18 @@ export function utcOffsetMin(timeZone: string, t: number): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE_MS - Math.floor(t / MINUTE_MS);
 }
 
+/** A date whose UTC fields read as the local clock did. */
+export const localTime = (t: number, offsetMin: number) => new Date(t + offsetMin * MINUTE_MS);
+
 export function localDate(t: number, offsetMin: number): LocalDate {
-  return new Date(t + offsetMin * MINUTE_MS).toISOString().slice(0, 10);
+  return localTime(t, offsetMin).toISOString().slice(0, 10);
 }
 
 export function dateIn(timeZone: string, t: number): LocalDate {
   return localDate(t, utcOffsetMin(timeZone, t));
 }
+
+export const todayOn = (clock: Clock) => dateIn(clock.timeZone(), clock.now());
 
 export function addDays(date: LocalDate, days: number): LocalDate {
   return localDate(Date.parse(date) + days * DAY_MS, 0);

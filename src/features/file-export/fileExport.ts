@@ -2,7 +2,7 @@ import { createJob, createPacer, type Work } from '../../live/job';
 import type { Files } from '../../services/files';
 import type { ShareSheet } from '../../services/shareSheet';
 import type { Clock } from '../../services/system';
-import { dateIn, MINUTE_MS } from '../../time/localDate';
+import { localTime, todayOn } from '../../time/localDate';
 import type { HeartRate } from '../heart-rate/heartRate';
 import type { Eraser } from '../settings/eraser';
 import type { Walk } from '../walks/walk';
@@ -30,7 +30,7 @@ const UNSAFE_IN_NAME = /[\x00-\x1f\x7f\ud800-\udfff\ufffe\uffff/\\:*?"<>|%#.\s]+
 
 /** Such as "2026-06-10 0930 Round the lake". */
 function fileStem(walk: Walk): string {
-  const start = new Date(walk.startedAt + walk.utcOffsetMin * MINUTE_MS).toISOString();
+  const start = localTime(walk.startedAt, walk.utcOffsetMin).toISOString();
   const title = [...walkTitle(walk).replace(UNSAFE_IN_NAME, ' ').trim()].slice(0, TITLE_IN_NAME);
   return `${start.slice(0, 16).replace('T', ' ').replace(':', '')} ${title.join('')}`.trim();
 }
@@ -108,7 +108,7 @@ export function createFileExport({
     },
 
     async shareAll() {
-      const name = `Walks ${dateIn(clock.timeZone(), clock.now())}.zip`;
+      const name = `Walks ${todayOn(clock)}.zip`;
       const end = await job.run((work) => writeZip(name, work));
       if (end.status === 'done')
         return shareSheet.share([{ uri: end.result, name, mimeType: 'application/zip' }]);
