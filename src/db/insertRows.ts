@@ -1,3 +1,4 @@
+import { inBatches } from '../lists/inBatches';
 import type { Sql, SqlValue } from '../services/sql';
 
 const ROWS_AT_ONCE = 200;
@@ -11,8 +12,7 @@ export async function insertRows(
   rows: readonly (readonly SqlValue[])[],
   statement: (values: string) => string,
 ): Promise<void> {
-  for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) {
-    const some = rows.slice(from, from + ROWS_AT_ONCE);
+  for (const some of inBatches(rows, ROWS_AT_ONCE)) {
     const slots = `(${some[0]!.map(() => '?').join()})`;
     await sql.run(statement(`VALUES ${some.map(() => slots).join()}`), some.flat());
   }

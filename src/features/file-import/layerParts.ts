@@ -1,4 +1,5 @@
 import { cellId, cellX, cellY, type CellId, type Mask, type Masks } from '../../geo/cell';
+import { groupBy } from '../../lists/groupBy';
 
 const PART_SIDE = 16;
 /** Keeps each transaction and each synced record small, however much of the world a layer holds. */
@@ -6,15 +7,9 @@ const PART_CELLS = PART_SIDE ** 2;
 
 /** Neighbouring cells stay together, so that few parts touch any one walk. */
 export function splitIntoParts(masks: Masks): Masks[] {
-  const squares = new Map<CellId, [CellId, Mask][]>();
-  for (const cell of masks) {
-    const key = cellId(
-      Math.floor(cellX(cell[0]) / PART_SIDE),
-      Math.floor(cellY(cell[0]) / PART_SIDE),
-    );
-    if (!squares.has(key)) squares.set(key, []);
-    squares.get(key)!.push(cell);
-  }
+  const squares = groupBy(masks, ([id]) =>
+    cellId(Math.floor(cellX(id) / PART_SIDE), Math.floor(cellY(id) / PART_SIDE)),
+  );
   const parts: Map<CellId, Mask>[] = [];
   for (const cells of squares.values()) {
     if ((parts.at(-1)?.size ?? PART_CELLS) + cells.length > PART_CELLS) parts.push(new Map());

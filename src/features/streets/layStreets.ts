@@ -1,9 +1,10 @@
+import { groupBy } from '../../lists/groupBy';
 import { createPacer } from '../../live/job';
 import type { Sql } from '../../services/sql';
 import type { NamedWay } from '../areas/readTile';
 import type { TileId } from '../areas/tileGrid';
 import { nameKey } from '../discoveries/place';
-import { groupBy, joinPieces, stepCount, type Piece } from './street';
+import { joinPieces, stepCount, type Piece } from './street';
 import { pieceNumber, readPieces, writePieces, writeStreets } from './streetRows';
 
 const NAMES_AT_ONCE = 20;

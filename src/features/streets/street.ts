@@ -107,13 +107,3 @@ export function tally(pieces: readonly Piece[]): Street {
 }
 
 export const isLongEnough = (street: Street) => street.lengthM >= SHORTEST_STREET_M;
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}

@@ -1,8 +1,9 @@
 import { insertRows } from '../../db/insertRows';
 import type { LatLon } from '../../geo/coordinates';
+import { groupBy } from '../../lists/groupBy';
 import type { Sql } from '../../services/sql';
 import type { TileId } from '../areas/tileGrid';
-import { groupBy, isLongEnough, metresTo, tally, type Piece } from './street';
+import { isLongEnough, metresTo, tally, type Piece } from './street';
 
 /** Far more than the densest tile holds. */
 const PIECES_A_TILE = 2 ** 20;

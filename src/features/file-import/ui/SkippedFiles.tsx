@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Row } from '../../../design/Row';
 import { Section } from '../../../design/Section';
+import { groupBy } from '../../../lists/groupBy';
 import { formatCount } from '../../../text/format';
 import type { Skipped } from '../scan';
 import { ShortList } from './ShortList';
@@ -9,15 +10,10 @@ const NAMED = 3;
 
 /** Rare reasons come first: one damaged file matters more than a thousand rides. */
 function byReason(skipped: readonly Skipped[]) {
-  const groups = new Map<string, string[]>();
-  for (const { file, reason } of skipped) {
-    if (!groups.has(reason)) groups.set(reason, []);
-    groups.get(reason)!.push(file.slice(file.lastIndexOf('/') + 1));
-  }
-  return [...groups]
+  return [...groupBy(skipped, ({ reason }) => reason)]
     .sort(([, a], [, b]) => a.length - b.length)
     .map(([reason, files]) => {
-      const names = [...new Set(files)];
+      const names = [...new Set(files.map(({ file }) => file.slice(file.lastIndexOf('/') + 1)))];
       const others = names.length > NAMED ? ` and ${formatCount(names.length - NAMED)} more` : '';
       return { reason, count: files.length, names: names.slice(0, NAMED).join(', ') + others };
     });
