@@ -6,7 +6,7 @@ import type { Eraser } from '../settings/eraser';
 import type { Region, Towns } from '../towns/towns';
 import { placesNear, placesOfArea } from './areaPlaces';
 import { createAreaStore, type AreaRef, type AreaStoreDeps } from './areaStore';
-import { isHole } from './holes';
+import { isEmptyByMistake } from './emptyTiles';
 import { createTileClient, hostOf, partMissing, type TileClientDeps } from './tileClient';
 import {
   areaBounds,
@@ -70,7 +70,8 @@ export function createAreas(deps: Deps) {
     const tiles = new Map([...held].sort(([a], [b]) => a - b));
     if ([...tiles.values()].every(({ ways, places }) => ways.length + places.length === 0))
       throw new Error('The map has no named streets or places here.');
-    if (all.some((tile) => !tiles.has(tile) && isHole(tile, tiles))) throw partMissing(template);
+    if (all.some((tile) => !tiles.has(tile) && isEmptyByMistake(tile, tiles)))
+      throw partMissing(template);
     await store.save(area, tiles, await placesOfArea(tiles), checkpoint);
     return area;
   }

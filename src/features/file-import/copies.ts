@@ -2,11 +2,11 @@ import { unpackRoute } from '../../geo/packedRoute';
 import type { TimeRange } from '../../geo/route';
 import { isSameOuting } from '../walks/duplicates';
 import type { Walk } from '../walks/walk';
-import type { Shelved } from './shelf';
+import type { Spooled } from './spool';
 
 interface Found extends TimeRange, Pick<Walk, 'id' | 'title' | 'distanceM'> {
-  route: Shelved;
-  heartRate: Shelved | null;
+  route: Spooled;
+  heartRate: Spooled | null;
 }
 
 /** The longer copy wins, or if they differ little, the one with a heart rate. */

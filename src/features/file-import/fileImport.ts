@@ -25,7 +25,7 @@ import {
   type PreviewDeps,
 } from './preview';
 import type { Skipped } from './scan';
-import { createShelf, type Shelf } from './shelf';
+import { createSpool, type Spool } from './spool';
 
 interface Deps extends ImportStoreDeps, Omit<PreviewDeps, 'store'> {
   clock: Clock;
@@ -68,11 +68,11 @@ export function createFileImport(deps: Deps) {
   const arrivals = createLive(0);
   const job = createJob<unknown>();
   const enqueue = createQueue();
-  const shelves: Shelf[] = [];
+  const spools: Spool[] = [];
   let cancels = 0;
 
-  async function clearShelves() {
-    for (const shelf of shelves.splice(0)) await shelf.remove();
+  async function removeSpools() {
+    for (const spool of spools.splice(0)) await spool.remove();
   }
 
   async function read(chosen: readonly FileSource[]) {
@@ -80,12 +80,12 @@ export function createFileImport(deps: Deps) {
     let preview = before.name === 'preview' ? before.preview : NOTHING;
     stage.set({ name: 'reading' });
     await job.run(async (work) => {
-      const shelf = await createShelf(files, `import-${shelves.length}`);
-      shelves.push(shelf);
-      preview = await extendPreview({ ...deps, store }, { preview, chosen, shelf, work });
+      const spool = await createSpool(files, `import-${spools.length}`);
+      spools.push(spool);
+      preview = await extendPreview({ ...deps, store }, { preview, chosen, spool, work });
     });
     stage.set(preview === NOTHING ? IDLE : { name: 'preview', preview });
-    if (preview === NOTHING) await clearShelves();
+    if (preview === NOTHING) await removeSpools();
   }
 
   /** Files that come while others are being read or previewed join them. */
@@ -158,7 +158,7 @@ export function createFileImport(deps: Deps) {
     enqueue(async () => {
       job.dismiss();
       stage.set(IDLE);
-      await clearShelves();
+      await removeSpools();
     });
 
   fileInbox.opened.subscribe((opened) => {
@@ -197,7 +197,7 @@ export function createFileImport(deps: Deps) {
           saveOffers(offers.filter(isTicked), nameOf(fileNames), outcome, work),
         );
         stage.set({ name: 'saved', outcome: { ...outcome, complete: end.status === 'done' } });
-        await clearShelves();
+        await removeSpools();
       }),
 
     /** Resolves with whether all of it was taken back. */

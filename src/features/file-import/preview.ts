@@ -21,7 +21,7 @@ import type { Recording } from './formats/recording';
 import type { ImportStore } from './importStore';
 import { splitIntoParts } from './layerParts';
 import { scan, type Find, type Skipped } from './scan';
-import type { Shelf, Shelved } from './shelf';
+import type { Spool, Spooled } from './spool';
 
 export interface PreviewDeps {
   files: Files;
@@ -41,8 +41,8 @@ export interface FoundWalk
   kind: OnFoot | 'deleted';
   file: string;
   details: Omit<IncomingWalk, 'route'>;
-  route: Shelved;
-  heartRate: Shelved | null;
+  route: Spooled;
+  heartRate: Spooled | null;
 }
 
 interface FoundLayer {
@@ -51,7 +51,7 @@ interface FoundLayer {
   id: string;
   name: string;
   areaM2: number;
-  parts: Shelved[];
+  parts: Spooled[];
 }
 
 export type Offer = FoundWalk | FoundLayer;
@@ -68,7 +68,7 @@ interface FoundTile {
   tile: number;
   areaM2: number;
   digest: string;
-  parts: Shelved[];
+  parts: Spooled[];
 }
 
 const MAX_TITLE = 200;
@@ -98,7 +98,7 @@ function titleOf({ title, exported }: Recording): string | null {
 
 async function previewWalk(
   { towns, walks, store }: PreviewDeps,
-  shelf: Shelf,
+  spool: Spool,
   work: Work,
   { file, recording }: Extract<Find, { file: string }>,
 ): Promise<FoundWalk | Skipped> {
@@ -137,24 +137,24 @@ async function previewWalk(
     thumbnail: thumbnailOf(track.lines),
     weather,
     details,
-    route: await shelf.put(packRoute(route)),
-    heartRate: heartRate.length > 0 ? await shelf.put(packSeries(heartRate)) : null,
+    route: await spool.put(packRoute(route)),
+    heartRate: heartRate.length > 0 ? await spool.put(packSeries(heartRate)) : null,
   };
 }
 
 async function previewTile(
-  shelf: Shelf,
+  spool: Spool,
   work: Work,
   { layer, tile, masks }: Extract<Find, { tile: number }>,
 ): Promise<FoundTile> {
   const digest = sha256.create();
-  const parts: Shelved[] = [];
+  const parts: Spooled[] = [];
   let area = 0;
   for (const part of splitIntoParts(masks)) {
     const bytes = encodeMasks(part);
     digest.update(bytes);
     area += areaM2(part);
-    parts.push(await shelf.put(bytes));
+    parts.push(await spool.put(bytes));
     await work.checkpoint();
   }
   return { layer, tile, areaM2: area, digest: bytesToHex(digest.digest()), parts };
@@ -188,15 +188,15 @@ export async function extendPreview(
   {
     preview,
     chosen,
-    shelf,
+    spool,
     work,
-  }: { preview: Preview; chosen: readonly FileSource[]; shelf: Shelf; work: Work },
+  }: { preview: Preview; chosen: readonly FileSource[]; spool: Spool; work: Work },
 ): Promise<Preview> {
   const read = await scan<FoundWalk | FoundTile | Skipped>(chosen, {
     files: deps.files,
     work,
     keep: (find) =>
-      'tile' in find ? previewTile(shelf, work, find) : previewWalk(deps, shelf, work, find),
+      'tile' in find ? previewTile(spool, work, find) : previewWalk(deps, spool, work, find),
   });
   const tiles = read.kept.filter((item) => 'tile' in item);
   const items = [...preview.offers, ...read.kept];

@@ -8,7 +8,7 @@ import { isOnFoot, SKIP_REASONS, statedKind } from './activity';
 import { chunksOf, peek, watched, whole, type Chunks } from './formats/chunks';
 import { fitFormat } from './formats/fit';
 import { readFitMessages } from './formats/fitMessages';
-import { readTile, tileNumber } from './formats/fogOfWorld';
+import { readFogOfWorldTile, fogOfWorldTileOf } from './formats/fogOfWorld';
 import { gpxFormat, readGpx } from './formats/gpx';
 import { createHealthExport, type HealthExport } from './formats/healthExport';
 import { checkPacking, gunzipped } from './formats/inflate';
@@ -189,7 +189,9 @@ export async function scan<Kept>(
       .filter((entry) => !MAC_JUNK.test(entry.packed.name))
       .filter(
         (entry) =>
-          WORTH_READING.test(entry.path) || isStravaList(entry) || tileNumber(entry.path) !== null,
+          WORTH_READING.test(entry.path) ||
+          isStravaList(entry) ||
+          fogOfWorldTileOf(entry.path) !== null,
       );
     const before = kept.length + skipped.length;
     await readBundle(entries, share, { name: path.split('/').at(-1)! }, depth + 1);
@@ -222,7 +224,7 @@ export async function scan<Kept>(
     // A zip's share of the progress goes to its entries.
     const { head, chunks, plain } = await open(entry, (share) => isZip || advance(share));
     isZip = head.startsWith('PK');
-    const tile = tileNumber(path);
+    const tile = fogOfWorldTileOf(path);
 
     if (bundle.depth > 0 && isXml(entry) && !/gpx|TrainingCenter|HealthData/.test(head)) return;
     if (head === '') throw new Unreadable('The file is empty.');
@@ -235,7 +237,7 @@ export async function scan<Kept>(
         await keep({
           layer: bundle.layer,
           tile,
-          masks: await readTile(tile, chunks, work.checkpoint),
+          masks: await readFogOfWorldTile(tile, chunks, work.checkpoint),
         }),
       );
     else if (!isStravaList(entry)) await readTracks(entry, head, chunks, bundle);

@@ -11,7 +11,7 @@ const PIECES_A_TILE = 2 ** 20;
 const BLOCK_REACH_M = 50;
 
 /** A street that the user says can't be walked: its name, and a point on it. */
-export interface Block extends LatLon {
+export interface BlockedStreet extends LatLon {
   id: string;
   name: string;
 }
@@ -50,7 +50,7 @@ export function writePieces(sql: Sql, pieces: readonly Piece[]) {
 
 /** Writes the rows of the streets to which the pieces belong. No piece of them may be missing. */
 export async function writeStreets(sql: Sql, pieces: readonly Piece[]) {
-  const blocks = await sql.all<Block & { nameKey: string }>(
+  const blocks = await sql.all<BlockedStreet & { nameKey: string }>(
     'SELECT * FROM blockedStreets WHERE nameKey IN (SELECT value FROM json_each(?))',
     [JSON.stringify([...new Set(pieces.map((piece) => piece.nameKey))])],
   );

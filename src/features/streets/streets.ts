@@ -7,9 +7,9 @@ import type { Areas } from '../areas/areas';
 import { tilesAround, toLatLon, type TileId } from '../areas/tileGrid';
 import { stepEnds, type TileLine } from '../areas/tileLines';
 import type { WalkRef } from '../fog/fog';
-import { createBlocks, type BlockDeps } from './blocks';
+import { createBlockedStreets, type BlockedStreetsDeps } from './blockedStreets';
+import { followWalks, type FollowWalksDeps } from './followWalks';
 import { createHome, type HomeDeps } from './home';
-import { followWalks, type ProgressDeps } from './progress';
 import { metresTo, unwalked, type Piece, type Street } from './street';
 import { readPieces } from './streetRows';
 import { inFewStrokes } from './strokes';
@@ -19,7 +19,7 @@ export const HOME_RADIUS_M = 1000;
 const SEARCH_RADII_M = [500, 1500, 5000];
 const SHOWN = 'streetsShown';
 
-type Deps = BlockDeps & HomeDeps & ProgressDeps & { areas: Pick<Areas, 'covers'> };
+type Deps = BlockedStreetsDeps & HomeDeps & FollowWalksDeps & { areas: Pick<Areas, 'covers'> };
 
 export interface NearbyStreet extends Street {
   /** To the nearest stretch that is left. */
@@ -61,7 +61,7 @@ export function createStreets(deps: Deps) {
   const unfinishedIn = (tile: TileId) => streetsIn(tile, 'finishedAt IS NULL');
 
   return {
-    ...createBlocks(deps),
+    ...createBlockedStreets(deps),
     ...createHome(deps),
 
     /** The streets that come within 1 km of home. Null unless all that ground has been downloaded. */

@@ -16,7 +16,7 @@ const CELL_ROWS = 32;
 const DIGIT_LETTERS = 'olhwjsktri';
 
 /** The tile's number, or null if the path is not that of a Fog of World tile. */
-export function tileNumber(path: string): number | null {
+export function fogOfWorldTileOf(path: string): number | null {
   const [, folder, hash, letters] =
     /(?:^|([^/]*)\/)([0-9a-f]{4})([olhwjsktri]{1,6})[eizxdwknmo]{2}$/.exec(
       path.slice(-64).toLowerCase(),
@@ -35,7 +35,7 @@ function mirrorEachByte(word: number): number {
   return ((word >>> 4) & 0x0f0f0f0f) | ((word & 0x0f0f0f0f) << 4);
 }
 
-export async function readTile(
+export async function readFogOfWorldTile(
   tile: number,
   packed: Chunks,
   pace: () => Promise<void>,

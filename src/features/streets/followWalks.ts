@@ -18,7 +18,7 @@ import { readPieces } from './streetRows';
 
 const REMEMBERED_TILES = 36;
 
-export interface ProgressDeps {
+export interface FollowWalksDeps {
   db: Database;
   changes: Changes;
   background: Background;
@@ -39,7 +39,7 @@ export function followWalks({
   areas,
   fog,
   walks,
-}: ProgressDeps) {
+}: FollowWalksDeps) {
   const noMatchers = () => createMemo<TileId, TileMatcher>(REMEMBERED_TILES);
   let matchers = noMatchers();
   const forgetMatchers = () => void (matchers = noMatchers());

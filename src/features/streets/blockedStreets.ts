@@ -6,14 +6,14 @@ import type { Changes } from '../../live/changes';
 import type { Sql } from '../../services/sql';
 import type { System } from '../../services/system';
 import { nameKey } from '../discoveries/place';
-import { readPieces, writeStreets, type Block } from './streetRows';
+import { readPieces, writeStreets, type BlockedStreet } from './streetRows';
 
 const KIND = 'blockedStreet';
 const blockSchema = pointSchema.extend({ name: z.string().min(1) });
 
-type BlockValue = Omit<Block, 'id'>;
+type NamedPoint = Omit<BlockedStreet, 'id'>;
 
-export interface BlockDeps {
+export interface BlockedStreetsDeps {
   db: Database;
   changes: Changes;
   ledger: Ledger;
@@ -21,11 +21,11 @@ export interface BlockDeps {
 }
 
 /** The streets that the user says can't be walked. They outlast the area, and are synced. */
-export function createBlocks({ db, changes, ledger, system }: BlockDeps) {
+export function createBlockedStreets({ db, changes, ledger, system }: BlockedStreetsDeps) {
   const read = (sql: Sql, id: string) =>
-    first<BlockValue>(sql, 'SELECT lat, lon, name FROM blockedStreets WHERE id = ?', [id]);
+    first<NamedPoint>(sql, 'SELECT lat, lon, name FROM blockedStreets WHERE id = ?', [id]);
 
-  async function write(tx: Transaction, id: string, block: BlockValue | null) {
+  async function write(tx: Transaction, id: string, block: NamedPoint | null) {
     const names = [await read(tx, id), block].flatMap((each) => (each ? nameKey(each.name) : []));
     await tx.run('DELETE FROM blockedStreets WHERE id = ?', [id]);
     if (block) {
@@ -39,13 +39,13 @@ export function createBlocks({ db, changes, ledger, system }: BlockDeps) {
     tx.afterCommit(() => changes.emit('streets'));
   }
 
-  const edit = (id: string, block: BlockValue | null) =>
+  const edit = (id: string, block: NamedPoint | null) =>
     db.transaction(async (tx) => {
       await write(tx, id, block);
       await ledger.edited(tx, KIND, id);
     });
 
-  ledger.register<BlockValue>({
+  ledger.register<NamedPoint>({
     name: KIND,
     schema: blockSchema,
     read: (sql, id) => read(sql, id).then((value) => value && { value }),
@@ -54,8 +54,9 @@ export function createBlocks({ db, changes, ledger, system }: BlockDeps) {
 
   return {
     /** Takes the street's name and any point on it. */
-    block: (street: BlockValue) => edit(system.randomUuid(), blockSchema.parse(street)),
+    block: (street: NamedPoint) => edit(system.randomUuid(), blockSchema.parse(street)),
     unblock: (id: string) => edit(id, null),
-    blocked: () => db.all<Block>('SELECT id, name, lat, lon FROM blockedStreets ORDER BY name, id'),
+    blocked: () =>
+      db.all<BlockedStreet>('SELECT id, name, lat, lon FROM blockedStreets ORDER BY name, id'),
   };
 }
