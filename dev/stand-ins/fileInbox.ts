@@ -3,7 +3,7 @@ import type { FileInbox } from '../../src/services/fileInbox';
 import type { FileSource } from '../../src/services/files';
 
 /** `opened.emit(files)` is "Open with". Its picker is always cancelled; the browser has a real one. */
-export function fileInboxStandIn(_world: object) {
+export function fileInboxStandIn() {
   return {
     opened: createSignal<FileSource[]>(),
     pick: async () => [],

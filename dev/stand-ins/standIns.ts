@@ -51,6 +51,6 @@ export function createStandIns(world: World) {
     entitlements: entitlementsStandIn(world),
     watchLink: watchLinkStandIn(world),
     liveActivity: liveActivityStandIn(world),
-    fileInbox: fileInboxStandIn(world),
+    fileInbox: fileInboxStandIn(),
   };
 }

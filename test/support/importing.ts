@@ -1,12 +1,11 @@
 import { strToU8 } from 'fflate';
 import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { readFiles } from '../../dev/replay/replay';
+import { DAY_MS } from '../../src/time/localDate';
 import { fixesAlong, pathThrough, START_AT } from './createTestWalker';
 
 export { importFiles } from '../../dev/replay/replay';
 export * from '../../dev/stand-ins/sampleFiles';
-
-const DAY_MS = 86_400_000;
 
 export const file = (name, content) =>
   fileOf(name, typeof content === 'string' ? strToU8(content) : content);

@@ -98,7 +98,11 @@ export function createAreas(deps: Deps) {
 
   const { onTiles, revision, list, unfinished, settleOffer } = store;
   return {
-    ...{ onTiles, revision, list, unfinished, settleOffer },
+    onTiles,
+    revision,
+    list,
+    unfinished,
+    settleOffer,
     /**
      * A point's own area, whether that is `stored`, whether the point is `covered` by it or by a
      * neighbour's margin, and whether the Map should `offer` it unasked.

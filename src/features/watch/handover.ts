@@ -50,7 +50,7 @@ export function createHandover({ db, recorder, walks, heartRate, steps, shared }
 
   async function saveMeasures(tx: Transaction, walk: Walk, recording: Recording) {
     await heartRate.save(tx, walk.id, recording.heartRates);
-    const watchedS = trackOf(watchRoute(recording), {}).durationS;
+    const watchedS = trackOf(watchRoute(recording)).durationS;
     const sawEnough = watchedS >= walk.durationS * MIN_SHARE_FOR_STEPS;
     if (recording.steps > (sawEnough ? 0 : walk.steps))
       await steps.saveWatchCount(tx, walk.id, recording.steps);
@@ -89,7 +89,7 @@ export function createHandover({ db, recorder, walks, heartRate, steps, shared }
     const phoneIsStillOnIt = own ? agreed?.lastPress !== 'stop' : active && overlaps(active, route);
     if (phoneIsStillOnIt) return null;
 
-    const track = trackOf(route, {});
+    const track = trackOf(route);
     const figures = {
       distanceM: Math.max(track.distanceM, own?.distanceM ?? 0),
       durationS: Math.max(track.durationS, own ? durationS(own, t) : 0),

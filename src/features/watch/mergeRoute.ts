@@ -63,8 +63,8 @@ export function mergeRoute(phone: Route, recording: Recording, starter: 'phone' 
   const beats = (a: number, b: number) => a > b * CLEARLY_MORE.ratio + CLEARLY_MORE.metres;
 
   for (const stretch of watchRoute(recording)) {
-    const watchM = trackOf([stretch], {}).distanceM;
-    const phoneM = trackOf(within(route, stretch), {}).distanceM;
+    const watchM = trackOf([stretch]).distanceM;
+    const phoneM = trackOf(within(route, stretch)).distanceM;
     // After a pause or a kill, what the phone has depends on when messages happened to arrive.
     const phoneLeads = starter === 'phone' && covers(route[0], stretch);
     if (phoneLeads ? beats(watchM, phoneM) : !beats(phoneM, watchM))

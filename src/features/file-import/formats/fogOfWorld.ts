@@ -2,6 +2,7 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Unzlib } from 'fflate';
 import { cellId, type CellId, type Mask, type Masks } from '../../../geo/cell';
+import { emptyMask } from '../../../geo/masks';
 import { viewOf, whole, type Chunks } from './chunks';
 import { inflated } from './inflate';
 import { damaged } from './unreadable';
@@ -46,7 +47,7 @@ export async function readFogOfWorldTile(
   const masks = new Map<CellId, Mask>();
 
   function readCell(x: number, y: number, start: number) {
-    const mask = new Int32Array(CELL_ROWS);
+    const mask = emptyMask();
     let visited = 0;
     for (let row = 0; row < CELL_ROWS; row++)
       visited |= mask[row] = mirrorEachByte(view.getInt32(start + row * ROW_BYTES, true));
