@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 import { palettes, type Scheme } from './palette';
 
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { s: 10, m: 14, card: 22, sheet: 30, capsule: 999 };
 export const TOUCH = 44;
 export const floating = { boxShadow: '0 6px 20px rgba(12, 24, 32, 0.18)' };

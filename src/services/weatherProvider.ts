@@ -9,7 +9,7 @@ export interface WeatherReading {
 }
 
 /** What a provider's terms require beside its data. */
-export interface WeatherCredit {
+interface WeatherCredit {
   name: string;
   legalUrl: string;
   /** Missing while they can't be fetched, when the name is shown instead. */

@@ -46,7 +46,7 @@ const rowAt = (lat: number) =>
 
 export const tileAt = ({ lat, lon }: LatLon) => tileId(columnAt(lon), rowAt(lat));
 
-export function tilesBetween(left: number, top: number, right: number, bottom: number): TileId[] {
+function tilesBetween(left: number, top: number, right: number, bottom: number): TileId[] {
   const tiles: TileId[] = [];
   for (let y = Math.max(0, top); y <= Math.min(TILES_ACROSS - 1, bottom); y++)
     for (let x = left; x <= right; x++) tiles.push(tileId(x, y));

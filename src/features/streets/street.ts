@@ -2,7 +2,7 @@ import type { LatLon } from '../../geo/coordinates';
 import { metresPerUnit, toLatLon, toTilePoint, type TileId } from '../areas/tileGrid';
 import { distanceTo, lengthOf, stretchesOf, type TileLine } from '../areas/tileLines';
 
-export const FINISHED_SHARE = 0.9;
+const FINISHED_SHARE = 0.9;
 const STEP_M = 10;
 /** A square or a main road may interrupt a street. Pieces farther apart only share a name. */
 const SAME_STREET_M = 250;

@@ -33,8 +33,6 @@ export interface HomeGoal {
   total: number;
 }
 
-export type Streets = ReturnType<typeof createStreets>;
-
 const onEarth = (tile: TileId, lines: readonly TileLine[]) =>
   lines.map((line) => line.map((point) => toLatLon(tile, point)));
 
