@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { readFiles } from '../../dev/replay/replay';
+import { storedRoute } from '../../src/geo/packedRoute';
 import { DAY_MS } from '../../src/time/localDate';
 import { fixesAlong, pathThrough, START_AT } from './createTestWalker';
 
@@ -48,3 +49,5 @@ export const fogOf = ({ features }) =>
       .filter(([, mask]) => mask.some(Boolean))
       .map(([cell, mask]) => [cell, mask.join()]),
   );
+
+export const storedSegments = ({ route }) => storedRoute(route).map(({ fixes }) => fixes);
