@@ -107,8 +107,9 @@ test(
           throw new Error('Broken on purpose');
         },
       });
+      // Not by the button, since any redraw may crash the screen before a click gets there.
+      return features.recorder.pause();
     });
-    await button(app, 'Pause').click();
     await expect(app.getByText('This screen stopped working')).toBeVisible();
     await sim.run(({ features }) => features.recorder.resume());
     await sim.walk(300);

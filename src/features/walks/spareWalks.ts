@@ -6,7 +6,7 @@ import type { Sql, SqlValue } from '../../services/sql';
 import { duplicatesOf, isSameOuting, isSpareCopy } from './duplicates';
 import type { Walk } from './walk';
 import { overlapsIn, readPackedRoute, readRoute, walksDuring } from './walkRows';
-import { UNTOUCHED, type WalkFacts, type WalkWriter } from './walkWriter';
+import { UNTOUCHED, type WalkCause, type WalkFacts, type WalkWriter } from './walkWriter';
 
 /**
  * A second copy of one outing, which syncs but is neither shown nor counted. It isn't deleted,

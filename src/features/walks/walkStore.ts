@@ -25,7 +25,6 @@ import {
   readWalk,
   totalWalks,
   walkOfOlderFilter,
-  walksDuring,
   type WalkQuery,
   type WalkTotals,
 } from './walkRows';
