@@ -1,4 +1,3 @@
-import { first } from '../../db/database';
 import type { CellId, Mask, Masks } from '../../geo/cell';
 import { unpackMask } from '../../geo/maskCodec';
 import {
