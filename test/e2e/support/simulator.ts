@@ -85,7 +85,7 @@ export function driveSimulator(page: Page) {
             await new Promise((resolve) => (reader.onload = resolve));
             return reader.result as string;
           }, uri);
-          return { name, mimeType, bytes: Buffer.from(dataUrl.split(',')[1], 'base64') };
+          return { name, mimeType, bytes: Buffer.from(dataUrl.split(',')[1]!, 'base64') };
         }),
       );
     },
