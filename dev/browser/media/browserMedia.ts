@@ -1,3 +1,4 @@
+import { createQueue } from '../../../src/live/queue';
 import { CHOSEN_PHOTO_SIDE } from '../../../src/services/camera';
 import { writeWhole } from '../../../src/services/files';
 import type { AssetUris } from '../../../src/services/photoLibrary';
@@ -42,6 +43,8 @@ async function stillOf(ref: string, maxSide: number) {
 /** Gives the stand-in library and camera real pictures, and adds the WebCodecs encoder. */
 export function browserMedia({ photoLibrary, camera, files }: StandIns) {
   const shown = new Map<string, Promise<AssetUris>>();
+  // A map full of pins would otherwise have every sample painted in one task.
+  const inTurn = createQueue();
   let chosen = 0;
 
   async function show(ref: string): Promise<AssetUris> {
@@ -79,7 +82,11 @@ export function browserMedia({ photoLibrary, camera, files }: StandIns) {
       async urisOf(ref: string) {
         if (!(await photoLibrary.urisOf(ref))) return null;
         const { address } = sourceOf(ref);
-        if (!shown.has(address)) shown.set(address, show(ref));
+        if (!shown.has(address))
+          shown.set(
+            address,
+            inTurn(() => show(ref)),
+          );
         return shown.get(address)!;
       },
 
