@@ -2,25 +2,32 @@ import type { Fix } from '../route';
 import { greatCircleM } from '../sphere';
 import { secondsBetween, type Stage } from './stage';
 
-/** The least move that stands out from a receiver's jitter. */
-const STRIDE = { perAccuracy: 1.5, minM: 5, maxM: 20 };
-/** At a slow pace the error has longer to wander within each stride. */
-const SLOW_STRIDE = { perAccuracy: 3.5, minM: 5, maxM: 40 };
-/** A stop is a stay of that long within that radius. Below that speed, one may have begun. */
-const STOP = { seconds: 150, perAccuracy: 5, minM: 30, maxM: 75, speedMps: 0.9 };
+/** The least move that stands out from a receiver's error, which takes `wanderS` to change. */
+const STRIDE = { perAccuracy: 3.5, unstatedM: 9, minM: 5, maxM: 25, wanderS: 30 };
+/** A stop is a stay of that long within that radius, with strides of under that many radii. */
+const STOP = { seconds: 120, perAccuracy: 5, unstatedM: 30, minM: 20, maxM: 50, radii: 1.5 };
+/** A stride that is slower than this may be drift. */
+const MIN_PACE_MPS = 0.4;
+/** Fixes that dance about faster than this, over that many of them, are as bad as they say. */
+const JITTER = { speedMps: 2.7, fixes: 20 };
 
-const reachM = (fix: Fix, { perAccuracy, minM, maxM }: typeof STRIDE) =>
-  Math.min(maxM, Math.max(minM, perAccuracy * (fix.accuracyM ?? 0)));
+/** Receivers tend to overstate their error, hence `maxM`. Jitter lifts that ceiling. */
+function reachM(fix: Fix, rule: typeof STRIDE | typeof STOP, jitterMps: number, share = 1) {
+  const statedM = fix.accuracyM === null ? rule.unstatedM : rule.perAccuracy * fix.accuracyM;
+  const maxM = rule.maxM * Math.max(1, jitterMps / JITTER.speedMps);
+  return Math.min(maxM, Math.max(rule.minM, share * statedM));
+}
 
 /**
- * Keeps a fix for each stride, so that jitter adds no length. Slow fixes are held back until it
- * shows whether they were slow walking, which is kept, or a stop, which becomes one straight piece.
+ * Keeps a fix for each stride, so that jitter adds no length. After a slow stride, strides are held
+ * back until it shows whether they were walking, which is kept, or a stop, which becomes one
+ * straight piece.
  */
 export function withoutDrift(next: Stage): Stage {
   let anchor: Fix | null = null;
   let latest: Fix | null = null;
-  /** The strides taken since the pace dropped. */
-  let held: Fix[] | null = null;
+  let held: { fix: Fix; metres: number }[] = [];
+  let jitterMps = 0;
   let [moved, afterJump] = [false, false];
 
   function keep(fix: Fix) {
@@ -32,31 +39,42 @@ export function withoutDrift(next: Stage): Stage {
 
   return {
     add(fix) {
+      const stepMps = latest ? greatCircleM(latest, fix) / secondsBetween(latest, fix) : 0;
+      jitterMps += (stepMps - jitterMps) / JITTER.fixes;
       latest = fix;
       anchor ??= fix;
-      const stride = reachM(fix, STRIDE);
-      const metres = greatCircleM(anchor, fix);
-      const seconds = secondsBetween(anchor, fix);
-      if (Math.max(metres, stride) < seconds * STOP.speedMps) held ??= [];
+      const from = held[held.length - 1]?.fix ?? anchor;
+      const metres = greatCircleM(from, fix);
+      if (metres < STRIDE.minM) return;
+      const seconds = secondsBetween(from, fix);
+      const wandered = Math.sqrt(1 - Math.exp(-seconds / STRIDE.wanderS));
+      if (metres < reachM(fix, STRIDE, jitterMps, wandered)) return;
+      // A bus that edges forward at a stop must not start a line.
+      const inDoubt = held.length > 0 || (afterJump && !moved);
+      if (!inDoubt && metres >= MIN_PACE_MPS * seconds) return keep(fix);
 
-      if (metres >= (held ? reachM(fix, STOP) : stride)) {
-        if (seconds < STOP.seconds) held?.forEach(keep);
-        held = null;
-        keep(fix);
-      } else if (held && seconds < STOP.seconds) {
-        if (greatCircleM(held[held.length - 1] ?? anchor, fix) >= reachM(fix, SLOW_STRIDE))
-          held.push(fix);
-      }
+      held = held.filter((stride) => secondsBetween(stride.fix, fix) < STOP.seconds);
+      held.push({ fix, metres });
+      const radiusM = reachM(fix, STOP, jitterMps);
+      const heldM = held.slice(1).reduce((sum, stride) => sum + stride.metres, 0);
+      const walksAbout = heldM >= STOP.radii * radiusM;
+      if (!walksAbout && greatCircleM(anchor, fix) < radiusM) return;
+      if (walksAbout || secondsBetween(anchor, fix) < STOP.seconds)
+        for (const stride of held) keep(stride.fix);
+      keep(fix);
+      held = [];
     },
     end(jumped) {
-      if (anchor && latest && secondsBetween(anchor, latest) < STOP.seconds) {
-        held?.forEach(keep);
-        if (moved) keep(latest);
+      const stood = !moved && held.length === 0;
+      // A spot that was only jumped to or from is a stray position, or a halt between two rides.
+      const stray = stood ? jumped || afterJump : !moved && jumped && afterJump;
+      if (anchor && latest && !stray) {
+        if (stood || secondsBetween(anchor, latest) >= STOP.seconds) keep(anchor);
+        else [...held.map(({ fix }) => fix), latest].forEach(keep);
       }
-      // A spot that was only jumped to or from is a stale or stray position.
-      if (!moved && anchor && !jumped && !afterJump) next.add(anchor);
       next.end(jumped);
-      anchor = latest = held = null;
+      anchor = latest = null;
+      held = [];
       moved = false;
       afterJump = jumped;
     },

@@ -5,15 +5,21 @@ import { createFilter, trackOf, uncut } from './filter';
 
 const START = { lat: 48.2, lon: 16.37 };
 
-/** Eastward, as `[seconds, metres a second]` for each leg. */
-function journey(legs, { noiseM = 0, everyS = 1, from = START } = {}) {
+const eastward = (alongM) => [alongM, 0];
+const inCircles = (radiusM) => (alongM) =>
+  [Math.cos, Math.sin].map((wave) => radiusM * wave(alongM / radiusM));
+const times = (count, ...legs) => Array(count).fill(legs).flat();
+
+/** `[seconds, metres a second]` for each leg. */
+function journey(legs, { noiseM = 0, everyS = 1, from = START, way = eastward } = {}) {
   const addNoise = createGpsNoise(7);
   const speeds = [0, ...legs.flatMap(([seconds, speed]) => Array(seconds).fill(speed))];
-  let eastM = 0;
+  let alongM = 0;
   return speeds
     .map((speed, second) => {
       const t = second * 1000;
-      const position = addNoise({ t, ...shifted(from, (eastM += speed), 0) }, noiseM);
+      const [eastM, northM] = way((alongM += speed));
+      const position = addNoise({ t, ...shifted(from, eastM, northM) }, noiseM);
       return { t, ...position, accuracyM: Math.max(4, noiseM), altitudeM: null };
     })
     .filter((_, second) => second % everyS === 0);
@@ -34,7 +40,7 @@ describe('on foot', () => {
   test.each([
     { pace: 'a shuffle', speed: 0.3, percent: 8 },
     { pace: 'a walk', speed: 1.4, percent: 5 },
-    { pace: 'a fast run', speed: 5.5, percent: 5 },
+    { pace: 'a fast run', speed: 4.4, percent: 5 },
   ])('$pace measures within $percent% at 5 m of noise', ({ speed, percent }) => {
     const track = measure(journey([[3600, speed]], { noiseM: 5 }));
     expect(Math.abs(track.distanceM / (3600 * speed) - 1)).toBeLessThan(percent / 100);
@@ -43,6 +49,20 @@ describe('on foot', () => {
 
   test.each([5, 12])('an hour of standing at %i m of noise adds next to nothing', (noiseM) => {
     expect(measure(journey([[3600, 0]], { noiseM })).distanceM).toBeLessThan(50);
+  });
+
+  test.each([
+    { place: 'a lawn', radiusM: 12, accuracyM: 4, percent: 5 },
+    { place: 'a small park between towers', radiusM: 25, accuracyM: 20, percent: 20 },
+  ])('rounds of $place count to within $percent%', ({ radiusM, accuracyM, percent }) => {
+    const fixes = journey(times(10, [40, 0], [100, 1]), { noiseM: 3, way: inCircles(radiusM) });
+    const { distanceM } = measure(fixes.map((fix) => ({ ...fix, accuracyM })));
+    expect(Math.abs(distanceM - 1000)).toBeLessThan(10 * percent);
+  });
+
+  test('fixes that jitter by 25 m add under half to a slow walk', () => {
+    const { distanceM } = measure(journey([[3000, 0.7]], { noiseM: 25 }));
+    expect(Math.abs(distanceM / 2100 - 1)).toBeLessThan(0.5);
   });
 
   test('a sprint is no ride', () => {
@@ -57,9 +77,9 @@ describe('on foot', () => {
     expect(track.distanceM).toBeCloseTo(456, 0);
   });
 
-  test('a tunnel counts at its straight length', () => {
-    const fixes = journey([[600, 1.4]]).filter(({ t }) => t < 100_000 || t > 400_000);
-    expect(measure(fixes).distanceM).toBeCloseTo(840, 0);
+  test.each([1.4, 3.5])('a tunnel counts at its straight length at %d m/s', (speed) => {
+    const fixes = journey([[600, speed]]).filter(({ t }) => t < 100_000 || t > 400_000);
+    expect(measure(fixes).distanceM).toBeCloseTo(600 * speed, 0);
   });
 
   test('crossing ±180° is a step like any other', () => {
@@ -67,10 +87,10 @@ describe('on foot', () => {
     expect(measure(fixes).distanceM).toBeCloseTo(840, 0);
   });
 
-  test('the live line trails the walker by no more than a stride', () => {
+  test.each([0.5, 1.4, 3.5])('the live line trails by under 10 m at %d m/s', (speed) => {
     const filter = createFilter({});
-    journey([[100, 1.4]]).forEach(filter.add);
-    expect(filter.result.distanceM).toBeGreaterThan(133);
+    journey([[100, speed]]).forEach(filter.add);
+    expect(filter.result.distanceM).toBeGreaterThan(100 * speed - 10);
   });
 });
 
@@ -118,20 +138,33 @@ describe('a ride', () => {
     expect(track.lines.flat().filter(({ t }) => t > 300_000 && t < 485_000)).toEqual([]);
   });
 
+  const pullAway = [1, 2, 3, 4, 5, 6].map((speed) => [1, speed]);
+  test.each([
+    ['a tram at 22 km/h', times(4, [30, 0], ...pullAway, [60, 6.1])],
+    ['a bicycle', times(4, [45, 5.8], [45, 4.2])],
+    ['a bus in a jam', times(3, [40, 10], [30, 0], [60, 3.5], [40, 0], [40, 4])],
+    ['a bus with long halts', times(4, [150, 0], ...pullAway, [40, 11])],
+  ])('%s is left out from end to end, and the walks at both ends are kept', (_, ride) => {
+    const fixes = journey([[300, 1.4], ...ride, [300, 1.4]], { noiseM: 3 });
+    const { lines, distanceM } = measure(fixes);
+    expect(lines).toHaveLength(2);
+    expect(Math.abs(distanceM - 840)).toBeLessThan(25);
+  });
+
   test('can be counted anyway', () => {
     const track = measure(journey(bus), { countVehicle: true });
     expect(track.distanceM).toBeCloseTo(2120, 0);
     expect(track.vehicleM).toBeCloseTo(1280, 0);
   });
 
-  test('underground, with no fix at all, is found from the gap', () => {
+  test.each([12, 3])('underground is found from the gap, at %d m/s with the waiting', (speed) => {
     const fixes = journey([
       [300, 1.4],
-      [300, 12],
+      [300, speed],
       [300, 1.4],
     ]);
     const track = measure(fixes.filter(({ t }) => t <= 300_000 || t >= 600_000));
-    expect(track.vehicleM).toBeCloseTo(3600, 0);
+    expect(track.vehicleM).toBeCloseTo(300 * speed, 0);
   });
 });
 

@@ -8,7 +8,7 @@ import type { Stage } from './stage';
 /** Raise it when a change alters results: stored walks are then measured again. */
 export const FILTER_VERSION = 1;
 
-const MAX_ACCURACY_M = 30;
+export const MAX_ACCURACY_M = 30;
 
 interface FilterOptions {
   countVehicle?: boolean;

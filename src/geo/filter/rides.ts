@@ -4,13 +4,21 @@ import { MAX_FOOT_SPEED_MPS, secondsBetween, type Stage } from './stage';
 
 /** Faster than a train is no travel, but the receiver correcting itself. */
 const MAX_VEHICLE_SPEED_MPS = 100;
+const STANDING_MPS = 0.7;
 const BRISK_WALK_MPS = 2.5;
+/** 18 km/h, which a bicycle or a tram keeps up and hardly a runner. */
+const FAST_RUN_MPS = 5;
 /** How far a step may exceed what its time allows before it counts as a jump. */
 const JUMP_SLACK_M = 20;
-/** Longer than a sprint. */
-const RIDE = { minM: 150, minS: 10, minBurstM: 40, brakingS: 20 };
-/** How long the speed must stay low to settle a case. A ride has to outlast a red light. */
-const CALM_S = { jitter: 3, doubt: 20, ride: 90 };
+/** How far it takes to show a ride: above a sprint, above a fast run, or with no fix on the way. */
+const RIDE_M = { aboveSprint: 150, aboveRun: 500, unseen: 400 };
+/** How far a slower pace takes to undo that much, so that a runner's spurts never add up. */
+const DISPROOF_M = 2000;
+/** A vehicle takes no longer than this to pull away or to brake. */
+const SPEED_CHANGE_S = 20;
+/** How long a spell outlives its last fast step: a tram's halt, a red light, or slow traffic. */
+const WAIT_S = { inDoubt: 60, atWalkingPace: 90, atRunningPace: 300 };
+const PACE_WINDOW_S = { min: 5, perAccuracy: 0.6 };
 
 interface Step {
   fix: Fix;
@@ -18,40 +26,63 @@ interface Step {
   seconds: number;
 }
 
-/** Everything since the speed first rose above a runner's. */
+/** Everything since the pace rose above a walk. */
 interface Spell {
   steps: Step[];
-  /** The unbroken run of fast steps so far. Short ones are jitter, and don't add to `fast`. */
-  burst: { from: Fix; metres: number; seconds: number } | null;
-  fast: { metres: number; seconds: number; steps: number; until: Fix };
+  /** The share of a ride that has been seen. From 1, it is one. */
+  proof: number;
+  lastFast: Fix | null;
+  /** Where a ride would end: the last fix up to which the moving pace was above a walk. */
+  lastBrisk: Fix;
+  behindBriskM: number;
 }
 
 const isFaster = ({ metres, seconds }: Step, speedMps: number, slackM = 0) =>
   metres > speedMps * seconds + slackM;
 
-const isRide = ({ fast }: Spell) => fast.metres >= RIDE.minM && fast.seconds >= RIDE.minS;
-
-function noteFastStep(spell: Spell, from: Fix, step: Step) {
-  const burst = (spell.burst ??= { from, metres: 0, seconds: 0 });
-  burst.metres += step.metres;
-  burst.seconds += step.seconds;
-  if (greatCircleM(burst.from, step.fix) < RIDE.minBurstM) return;
-  spell.fast = {
-    metres: spell.fast.metres + burst.metres,
-    seconds: spell.fast.seconds + burst.seconds,
-    steps: spell.steps.length,
-    until: step.fix,
+/** Speed over enough seconds for the receiver's error not to look like any. */
+function createPace() {
+  let recent: Fix[] = [];
+  return {
+    restartAt: (fix: Fix) => void (recent = [fix]),
+    at(fix: Fix) {
+      const windowS = Math.max(PACE_WINDOW_S.min, PACE_WINDOW_S.perAccuracy * (fix.accuracyM ?? 0));
+      while (recent[1] && secondsBetween(recent[1], fix) >= windowS) recent.shift();
+      const from = recent[0]!;
+      recent.push(fix);
+      return greatCircleM(from, fix) / Math.max(windowS, secondsBetween(from, fix));
+    },
   };
-  burst.metres = burst.seconds = 0;
 }
 
-function stepsRidden(spell: Spell): number {
-  if (!isRide(spell)) return 0;
-  const { steps, fast } = spell;
+function note(spell: Spell, step: Step, paceMps: number, running: boolean) {
+  const metres = paceMps * step.seconds;
+  // Underground, the wait on the platform brings a train's average down to a jog.
+  const unseen = !running && paceMps > BRISK_WALK_MPS && metres >= RIDE_M.unseen;
+  spell.steps.push(step);
+  if (unseen || paceMps > FAST_RUN_MPS) {
+    const neededM = paceMps > MAX_FOOT_SPEED_MPS ? RIDE_M.aboveSprint : RIDE_M.aboveRun;
+    spell.proof += unseen ? 1 : metres / neededM;
+    spell.lastFast = step.fix;
+  } else if (spell.proof < 1) {
+    spell.proof = Math.max(0, spell.proof - metres / DISPROOF_M);
+    if (spell.proof === 0) spell.lastFast = null;
+  }
+
+  if (paceMps < STANDING_MPS) return;
+  spell.behindBriskM += BRISK_WALK_MPS * step.seconds - metres;
+  if (spell.behindBriskM < 0 || spell.lastFast === step.fix) {
+    spell.lastBrisk = step.fix;
+    spell.behindBriskM = 0;
+  }
+}
+
+/** How many steps a ride took that was still under way at `until`. */
+function stepsRidden(steps: readonly Step[], until: Fix): number {
   const onFoot = steps.findIndex(
-    (step, index) =>
-      index >= fast.steps &&
-      (!isFaster(step, BRISK_WALK_MPS) || secondsBetween(fast.until, step.fix) > RIDE.brakingS),
+    (step) =>
+      step.fix.t > until.t &&
+      (!isFaster(step, BRISK_WALK_MPS) || secondsBetween(until, step.fix) > SPEED_CHANGE_S),
   );
   return onFoot < 0 ? steps.length : onFoot;
 }
@@ -62,13 +93,16 @@ export function withoutRides(
   counted: boolean,
   onRide: (metres: number) => void,
 ): Stage {
+  const pace = createPace();
   let last: Fix | null = null;
   let spell: Spell | null = null;
+  /** The pace rose and no ride came of it, so a runner's line need not wait. */
+  let running = false;
 
-  function settle(ended: Spell) {
+  function settle({ steps, proof }: Spell, rodeUntil: Fix) {
     spell = null;
-    const ridden = stepsRidden(ended);
-    ended.steps.forEach((step, index) => {
+    const ridden = proof >= 1 ? stepsRidden(steps, rodeUntil) : 0;
+    steps.forEach((step, index) => {
       const riding = index < ridden;
       const limitMps = riding ? MAX_VEHICLE_SPEED_MPS : MAX_FOOT_SPEED_MPS;
       const jumped = isFaster(step, limitMps, JUMP_SLACK_M);
@@ -79,25 +113,43 @@ export function withoutRides(
     });
   }
 
+  function settleIfDecided(open: Spell, fix: Fix, brisk: boolean) {
+    const { steps, proof, lastFast, lastBrisk } = open;
+    const since = (earlier: Fix) => secondsBetween(earlier, fix);
+    if (!lastFast) {
+      if (!brisk || since(steps[0]!.fix) >= SPEED_CHANGE_S) settle(open, fix);
+    } else if (since(lastFast) >= (proof < 1 ? WAIT_S.inDoubt : WAIT_S.atRunningPace))
+      settle(open, lastFast);
+    else if (since(lastBrisk) >= WAIT_S.atWalkingPace) settle(open, lastBrisk);
+  }
+
   return {
     add(fix) {
       const from = last;
       last = fix;
-      if (!from) return next.add(fix);
+      if (!from) {
+        pace.restartAt(fix);
+        return next.add(fix);
+      }
       const step = { fix, metres: greatCircleM(from, fix), seconds: secondsBetween(from, fix) };
-      const fast = isFaster(step, MAX_FOOT_SPEED_MPS);
-      if (!spell && !fast) return next.add(fix);
+      if (isFaster(step, MAX_VEHICLE_SPEED_MPS)) pace.restartAt(fix);
+      const stepMps = step.metres / step.seconds;
+      const recentMps = pace.at(fix);
+      // Jitter makes one step fast, and a jump the seconds after it. Only travel does both.
+      const paceMps = Math.min(stepMps, recentMps);
+      const maybeBrisk = Math.max(stepMps, recentMps) > BRISK_WALK_MPS;
+      running &&= maybeBrisk;
+      if (!spell && (running ? stepMps <= FAST_RUN_MPS : !maybeBrisk)) return next.add(fix);
 
-      spell ??= { steps: [], burst: null, fast: { metres: 0, seconds: 0, steps: 0, until: fix } };
-      spell.steps.push(step);
-      if (fast && !isFaster(step, MAX_VEHICLE_SPEED_MPS)) return noteFastStep(spell, from, step);
-      spell.burst = null;
-      const calmS = CALM_S[isRide(spell) ? 'ride' : spell.fast.steps > 0 ? 'doubt' : 'jitter'];
-      if (secondsBetween(spell.fast.until, fix) >= calmS) settle(spell);
+      spell ??= { steps: [], proof: 0, lastFast: null, lastBrisk: fix, behindBriskM: 0 };
+      note(spell, step, paceMps, running);
+      settleIfDecided(spell, fix, maybeBrisk && !running);
+      if (!spell) running = maybeBrisk;
     },
     end(jumped) {
-      if (spell) settle(spell);
+      if (spell) settle(spell, spell.lastBrisk);
       last = null;
+      running = false;
       next.end(jumped);
     },
   };
