@@ -13,14 +13,17 @@ export function createJournal(db: Database) {
   const hooks: SaveHook[] = [];
   let unsavedFixes: Fix[] = [];
   let unsavedSession: Session | null = null;
+  let savedAreReplaced = false;
 
   function dropUnsaved() {
     unsavedFixes = [];
     unsavedSession = null;
+    savedAreReplaced = false;
   }
 
   async function write(tx: Transaction) {
     if (unsavedSession) await writeMark(tx, MARK, unsavedSession);
+    if (savedAreReplaced) await tx.run('DELETE FROM activeFixes');
     await insertRows(
       tx,
       unsavedFixes.map((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
@@ -38,6 +41,10 @@ export function createJournal(db: Database) {
     begin: (session: Session) => writeMark(db, MARK, session),
     noteSession: (session: Session) => void (unsavedSession = session),
     noteFixes: (fixes: readonly Fix[]) => fixes.forEach((fix) => unsavedFixes.push(fix)),
+    replaceFixes(fixes: readonly Fix[]) {
+      unsavedFixes = [...fixes];
+      savedAreReplaced = true;
+    },
     /** One transaction. Resolves with whether the disk took it. */
     save: () =>
       db.transaction(write).then(
@@ -47,7 +54,7 @@ export function createJournal(db: Database) {
     /** Saved or not, in order and without repeats. */
     async fixes(): Promise<Fix[]> {
       const saved = await db.all<Fix>('SELECT * FROM activeFixes ORDER BY t');
-      return [...saved, ...unsavedFixes]
+      return [...(savedAreReplaced ? [] : saved), ...unsavedFixes]
         .sort((a, b) => a.t - b.t)
         .filter((fix, index, all) => fix.t !== all[index - 1]?.t);
     },

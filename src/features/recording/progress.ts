@@ -1,11 +1,11 @@
 import { createFilter } from '../../geo/filter/filter';
+import { secondsBetween } from '../../geo/filter/stage';
 import type { Fix } from '../../geo/route';
 import { greatCircleM } from '../../geo/sphere';
-import { MINUTE_MS } from '../../time/localDate';
 import type { Fog, NewGround } from '../fog/fog';
 
-/** Moving about a house or a café after arriving there is still being stopped. */
-const STOP = { afterMs: 2 * MINUTE_MS, radiusM: 75 };
+/** Pottering about a house or a café is still being stopped. Rounds of a small park are not. */
+const STOP = { afterS: 120, radiusM: 75, speedMps: 0.3 };
 const MIN_REPORTED_MOVE_M = 20;
 
 export type Progress = ReturnType<typeof createProgress>;
@@ -17,6 +17,7 @@ export function createProgress(fog: Fog) {
   let trusted: Fix[] = [];
   let uncleared: Fix[] = [];
   let reached: Fix | null = null;
+  let reachedM = 0;
   let reportedM = 0;
   let reportedMove: { distanceM: number; t: number } | null = null;
 
@@ -25,8 +26,11 @@ export function createProgress(fog: Fog) {
     uncleared = [];
   }
 
-  const staysAtStop = (point: Fix) =>
-    reached && point.t - reached.t > STOP.afterMs && greatCircleM(reached, point) < STOP.radiusM;
+  function staysAtStop(point: Fix, walkedM: number) {
+    if (!reached || greatCircleM(reached, point) >= STOP.radiusM) return false;
+    const seconds = secondsBetween(reached, point);
+    return seconds > STOP.afterS && walkedM < STOP.speedMps * seconds;
+  }
 
   const filter = createFilter({
     onTrusted: (fix) => trusted.push(fix),
@@ -36,7 +40,9 @@ export function createProgress(fog: Fog) {
         clearing.breakLine();
       }
       uncleared.push(point);
-      if (!staysAtStop(point)) reached = point;
+      if (staysAtStop(point, filter.result.distanceM - reachedM)) return;
+      reached = point;
+      reachedM = filter.result.distanceM;
     },
   });
 

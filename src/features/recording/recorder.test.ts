@@ -15,8 +15,8 @@ const active = (walker) => walker.features.recorder.active.get();
 const storedTimes = async (walker, walk) =>
   (await walker.features.walks.route(walk.id)).flatMap(({ fixes }) => fixes.map(({ t }) => t));
 
-async function midWalk(lengthM = 280) {
-  const walker = await createTestWalker();
+async function midWalk(lengthM = 280, options = {}) {
+  const walker = await createTestWalker(options);
   await walker.features.recorder.start();
   await walker.follow(leg(0, lengthM));
   return walker;
@@ -109,7 +109,47 @@ test('deliveries that queue up share a transaction, and keep their place among t
   expect(inserts).toBe(2);
 });
 
+describe('a clock that is set back', () => {
+  async function setBackMidWalk(minutes) {
+    let behindMs = 0;
+    const walker = await midWalk(280, {
+      services: (_, { clock }) => ({ clock: { ...clock, now: () => clock.now() - behindMs } }),
+    });
+    behindMs = minutes * MINUTE_MS;
+    return walker;
+  }
+
+  test.each([1, 90])('by %i min mid-walk loses no way and no time', async (minutes) => {
+    const walker = await setBackMidWalk(minutes);
+    for (let second = 0; second <= 100; second++) {
+      const fix = { ...shifted(HOME, 280 + 1.4 * second, 0), accuracyM: 4, altitudeM: null };
+      if (second > 0) walker.clock.advance(1000);
+      const t = walker.clock.now() - minutes * MINUTE_MS;
+      await walker.standIns.location.deliver([{ ...fix, t }]);
+    }
+    const walk = await walker.features.recorder.finish();
+    expect(walk.durationS).toBe(300);
+    expect(walk.distanceM).toBeCloseTo(420, 0);
+  });
+
+  test('while the app is dead leaves the walk whole', async () => {
+    const walker = await setBackMidWalk(90);
+    await walker.relaunch();
+    expect((await walker.features.recorder.finish()).distanceM).toBeCloseTo(280, 0);
+  });
+});
+
 describe('after a kill', () => {
+  test('a launch off screen that brings no fix leaves the walk paused at its last one', async () => {
+    const walker = await midWalk();
+    await walker.relaunch({ background: true, afterMs: MINUTE_MS });
+    await walker.wait(30 * MINUTE_MS);
+    await walker.reopen();
+
+    expect(active(walker).state).toBe('paused');
+    expect(durationS(active(walker), walker.clock.now())).toBe(200);
+  });
+
   test('opening the app restores the walk as paused at its last fix', async () => {
     const walker = await midWalk();
     const { distanceM, newCells } = active(walker);
@@ -256,10 +296,13 @@ describe('a forgotten Finish', () => {
     expect(walk).toMatchObject({ durationS: 200, vehicleM: 0 });
   });
 
-  test('is no longer suspected once the walker moves on', async () => {
+  test.each([
+    ['moves on', leg(280, 420)],
+    ['goes to and fro in a small park', Array(8).fill(leg(280, 340)).flat()],
+  ])('is no longer suspected once the walker %s', async (_, path) => {
     const walker = await midWalk();
-    await walker.stand(25 * MINUTE_MS);
-    await walker.follow(leg(280, 420));
+    await walker.stand(22 * MINUTE_MS);
+    await walker.follow(path);
     expect(active(walker).stoppedAt).toBeNull();
     expect(shown(walker)).toEqual([]);
   });

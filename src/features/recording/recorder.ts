@@ -16,13 +16,23 @@ import type { WalkStore } from '../walks/walkStore';
 import type { ActiveWalk } from './activeWalk';
 import { createJournal, type SaveHook } from './journal';
 import { createProgress, type Progress } from './progress';
-import { afterKill, lastPressAt, paused, resumed, routeOf, type Session } from './session';
+import {
+  afterKill,
+  lastPressAt,
+  movedBack,
+  paused,
+  resumed,
+  routeOf,
+  type Session,
+} from './session';
 
 const OFFER_END_AFTER_MS = 10 * MINUTE_MS;
 /** How often a walk is looked after when no fix arrives, and a full disk is tried again. */
 const UPKEEP_MS = 10_000;
 /** A fix dated further ahead would make every true one after it look out of order. */
 const MAX_AHEAD_MS = 60 * MINUTE_MS;
+/** A smaller step back is the clock being trimmed, and costs only a fix or two. */
+const MIN_SETBACK_MS = 5000;
 /** How long the phone must have had no fix of its own before the watch's are shown. */
 const OWN_SILENCE_MS = 15_000;
 
@@ -75,7 +85,7 @@ export function createRecorder(deps: Deps): Recorder {
   const moved = createSignal<{ walkId: string; fixes: readonly Fix[] }>();
   const journal = createJournal(db);
   // The system's deliveries overlap each other and the buttons.
-  const enqueue = createQueue();
+  const queue = createQueue();
   /** The delivery at the end of the queue, which later ones join until its turn comes. */
   let gathering: { batches: (readonly Fix[])[]; recorded: Promise<void> } | null = null;
   let current: {
@@ -83,10 +93,16 @@ export function createRecorder(deps: Deps): Recorder {
     progress: Progress;
     storageFull: boolean;
     ownFixAt: number;
+    /** What the clock read at the last turn. */
+    seenAt: number;
+    /** After a launch off screen, until a fix comes: the walk as it stood when it was killed. */
+    interrupted?: Session;
   } | null = null;
   let stopUpkeep: (() => void) | undefined;
 
   const now = () => Math.round(clock.now());
+
+  const enqueue = <T>(task: () => Promise<T>) => queue(() => followClock().then(task));
 
   function inTurn<T>(task: () => Promise<T>) {
     gathering = null;
@@ -120,14 +136,31 @@ export function createRecorder(deps: Deps): Recorder {
     });
   }
 
-  function open(session: Session, fixes: readonly Fix[]) {
+  function open(session: Session, fixes: readonly Fix[], interrupted?: Session) {
     const progress = createProgress(fog);
     for (const segment of routeOf(session, fixes, Infinity)) {
       progress.add(segment.fixes);
       if (segment.endedAt !== Infinity) progress.breakLine();
     }
-    current = { session, progress, storageFull: false, ownFixAt: fixes[fixes.length - 1]?.t ?? 0 };
+    const ownFixAt = fixes[fixes.length - 1]?.t ?? 0;
+    current = { session, progress, storageFull: false, ownFixAt, seenAt: now(), interrupted };
     scheduleUpkeep();
+  }
+
+  /** A clock that is set back takes the walk so far with it, or all that follows would predate it. */
+  async function followClock() {
+    if (!current) return;
+    const setbackMs = current.seenAt - now();
+    if (setbackMs < MIN_SETBACK_MS) return void (current.seenAt = now());
+    const session = movedBack(current.session, setbackMs);
+    const fixes = (await journal.fixes()).map((fix) => ({ ...fix, t: fix.t - setbackMs }));
+    stopUpkeep?.();
+    current.progress.end();
+    open(session, fixes);
+    journal.noteSession(session);
+    journal.replaceFixes(fixes);
+    await save();
+    publish();
   }
 
   async function close() {
@@ -155,11 +188,17 @@ export function createRecorder(deps: Deps): Recorder {
       const lastFixAt = fixes[fixes.length - 1]?.t ?? stored.startedAt;
       const session = afterKill(stored, { lastFixAt, now: now(), onScreen });
       await fog.ready;
-      open(session, fixes);
+      open(session, fixes, afterKill(stored, { lastFixAt, now: now(), onScreen: true }));
       journal.noteSession(session);
       await save();
       publish();
     }
+    await matchUpdates();
+  }
+
+  /** The watch or a warm-up also launches the app off screen, and then no fix follows. */
+  async function returnToScreen() {
+    await press((session) => current?.interrupted ?? session);
     await matchUpdates();
   }
 
@@ -180,6 +219,7 @@ export function createRecorder(deps: Deps): Recorder {
     const latest = fixes[fixes.length - 1];
     if (!current || !latest) return;
     current.ownFixAt = Math.max(current.ownFixAt, latest.t);
+    current.interrupted = undefined;
 
     // Fixes first: after a kill, everything else is worked out from them.
     journal.noteFixes(fixes);
@@ -204,6 +244,7 @@ export function createRecorder(deps: Deps): Recorder {
   async function press(change: (session: Session) => Session) {
     if (!current) return;
     const session = change(current.session);
+    current.interrupted = undefined;
     if (session === current.session) return;
     current.session = session;
     journal.noteSession(session);
@@ -218,7 +259,7 @@ export function createRecorder(deps: Deps): Recorder {
   lifecycle.foreground.subscribe((onScreen) => {
     if (!onScreen) return;
     publish();
-    background.run(() => inTurn(matchUpdates));
+    background.run(() => inTurn(returnToScreen));
   });
   eraser.register({ stop: () => inTurn(close) });
 
@@ -270,11 +311,13 @@ export function createRecorder(deps: Deps): Recorder {
         const { distanceM } = trackOf(routeOf(current.session, await journal.fixes(), now()));
         return { ...walk, distanceM: Math.max(walk.distanceM, distanceM) };
       }),
-    finish: ({ at = now(), endWhereStopped, complete = (route: Route) => route } = {}) =>
+    finish: ({ at, endWhereStopped, complete = (route: Route) => route } = {}) =>
       inTurn(async () => {
         if (!current) throw new Error('No walk is being recorded.');
         const { session, progress } = current;
-        const until = endWhereStopped ? Math.min(at, progress.movedAt() ?? at) : at;
+        // A flat battery can leave the clock behind the walk that it interrupted.
+        const end = at ?? Math.max(now(), lastPressAt(session));
+        const until = endWhereStopped ? Math.min(end, progress.movedAt() ?? end) : end;
         const route = complete(routeOf(session, await journal.fixes(), until));
         const walk = await db.transaction(async (tx) => {
           await journal.clear(tx);

@@ -29,6 +29,18 @@ export function resumed(session: Session, at: number): Session {
   return { ...session, resumedAt: Math.max(at, lastPressAt(session)) };
 }
 
+export function movedBack(session: Session, ms: number): Session {
+  return {
+    ...session,
+    startedAt: session.startedAt - ms,
+    resumedAt: session.resumedAt === null ? null : session.resumedAt - ms,
+    stretches: session.stretches.map(({ startedAt, endedAt }) => ({
+      startedAt: startedAt - ms,
+      endedAt: endedAt - ms,
+    })),
+  };
+}
+
 export function afterKill(
   session: Session,
   { lastFixAt, now, onScreen }: { lastFixAt: number; now: number; onScreen: boolean },
