@@ -41,7 +41,10 @@ test('offline, the last answer holds for seven days, also across a relaunch', as
 });
 
 test('setting the clock back neither ends the seven days nor stretches them', async () => {
-  const walker = await createProWalker();
+  let wrongByMs = 0;
+  const walker = await createProWalker({
+    services: (_, { clock }) => ({ clock: { ...clock, now: () => clock.now() + wrongByMs } }),
+  });
   walker.world.online.set(false);
   await walker.relaunch({ afterMs: 5 * DAY_MS });
   for (const [days, standing] of [
@@ -51,7 +54,8 @@ test('setting the clock back neither ends the seven days nor stretches them', as
     [1, 'unconfirmed'],
     [-3, 'unconfirmed'],
   ] as const) {
-    await walker.relaunch({ afterMs: days * DAY_MS });
+    wrongByMs += days * DAY_MS;
+    await walker.relaunch();
     expect(walker.features.pro.standing.get()).toBe(standing);
   }
 });
