@@ -72,7 +72,7 @@ function Recaps() {
 
   const save = useAction(async () => {
     if (subject && (await options.confirm(subject.recap)))
-      await exportRecap(recaps, await loadKit(), format, subject);
+      await exportRecap(recaps, await loadKit(sharing.fallbackTypesetter), format, subject);
   });
 
   // The preview holds still during an export, which needs the processor more.
