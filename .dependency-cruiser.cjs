@@ -29,7 +29,7 @@ module.exports = {
     }),
     forbid(
       'foundations-know-no-features',
-      { path: '^src/(services|db|geo|live|time|text|design)/' },
+      { path: '^src/(services|db|geo|live|lists|time|text|design)/' },
       { path: '^src/(features/|app/|useFeatures|createFeatures|start)' },
     ),
     forbid('geo-is-pure', { path: '^src/geo/' }, { path: '^src/', pathNot: '^src/geo/' }),
