@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Glass } from '../../../design/Glass';
 import { Icon } from '../../../design/Icon';
+import { Ring } from '../../../design/Ring';
 import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
 import { Touchable } from '../../../design/Touchable';
 import { counted, formatCount, formatDistance } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { useShown } from '../../map/ui/useShown';
-import { GoalRing } from './GoalRing';
 
 export function StepsChip() {
   const features = useFeatures();
@@ -24,9 +24,9 @@ export function StepsChip() {
       onPress={() => router.navigate('/today')}
     >
       <Glass style={styles.chip}>
-        <GoalRing fraction={(steps ?? 0) / stepGoal} size={32} thickness={3.5}>
+        <Ring fraction={(steps ?? 0) / stepGoal} size={32} thickness={3.5}>
           <Icon name="steps" size={15} color="accent" />
-        </GoalRing>
+        </Ring>
         <View>
           <Text variant="headline" maxFontSizeMultiplier={1.2} style={styles.count}>
             {steps === null ? 'Today' : formatCount(steps)}

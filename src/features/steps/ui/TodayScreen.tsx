@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
 import { Icon } from '../../../design/Icon';
+import { Ring } from '../../../design/Ring';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
 import { Stat } from '../../../design/Stat';
@@ -12,7 +13,6 @@ import { counted, formatCount, formatDate, formatDistance } from '../../../text/
 import { useFeatures, useLive, useStored } from '../../../useFeatures';
 import { useShown } from '../../map/ui/useShown';
 import type { DaySteps } from '../dailySteps';
-import { GoalRing } from './GoalRing';
 import { StepGoalRow } from './StepGoalRow';
 import { WeekChart } from './WeekChart';
 
@@ -51,7 +51,7 @@ function DayCard({ day }: { day: DaySteps }) {
         aria-label={`Steps: ${day.steps === null ? 'not counted' : formatCount(steps)}`}
         style={styles.ring}
       >
-        <GoalRing fraction={steps / stepGoal} size={228} thickness={18}>
+        <Ring fraction={steps / stepGoal} size={228} thickness={18}>
           <Icon
             name={reached ? 'sparkle' : 'steps'}
             color={reached ? 'earned' : 'accent'}
@@ -69,7 +69,7 @@ function DayCard({ day }: { day: DaySteps }) {
               ? 'Goal reached'
               : `${Math.floor((100 * steps) / stepGoal)}% of ${counted(stepGoal, 'step')}`}
           </Text>
-        </GoalRing>
+        </Ring>
       </View>
       <View style={styles.pair}>
         <Stat label="Distance" value={formatDistance(day.distanceM, units)} />

@@ -8,8 +8,8 @@ import { formatCount } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { GetAreaButton } from '../../areas/ui/GetAreaButton';
 import type { Home } from '../home';
-import { ProgressRing } from './ProgressRing';
 import { useHomeGoal, useUnmatchedWalks } from './queries';
+import { StreetRing } from './StreetRing';
 import { checkingWords, goalWords, homeRadius } from './streetWords';
 
 function Goal({ home }: { home: Home }) {
@@ -30,7 +30,7 @@ function Goal({ home }: { home: Home }) {
   const left = goal.total - goal.finished;
   return (
     <View style={styles.goal}>
-      <ProgressRing icon="home" fraction={goal.finished / goal.total} size={64} />
+      <StreetRing icon="home" fraction={goal.finished / goal.total} size={64} />
       <View style={styles.words}>
         <Text variant="title">
           {left > 0 ? `${formatCount(left)} to go` : 'Every street walked!'}

@@ -10,7 +10,7 @@ import { formatDistance } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { showOnMap } from '../../map/ui/showOnMap';
 import type { NearbyStreet } from '../streets';
-import { ProgressRing } from './ProgressRing';
+import { StreetRing } from './StreetRing';
 import { leftWords } from './streetWords';
 
 export function StreetRow({ street }: { street: NearbyStreet }) {
@@ -42,7 +42,7 @@ export function StreetRow({ street }: { street: NearbyStreet }) {
   return (
     <View>
       <Row
-        leading={<ProgressRing icon="street" fraction={walkedM / lengthM} size={32} />}
+        leading={<StreetRing icon="street" fraction={walkedM / lengthM} size={32} />}
         title={name}
         detail={`${leftWords(street, units)} · ${formatDistance(distanceM, units)} away`}
         trailing={<View style={styles.gap} />}

@@ -15,8 +15,8 @@ import { useAreaAt, useUnfinishedArea } from '../../areas/ui/queries';
 import { useGetArea } from '../../areas/ui/useGetArea';
 import { HOME_RADIUS_M } from '../streets';
 import { openStreets } from './openStreets';
-import { ProgressRing } from './ProgressRing';
 import { useHome, useHomeGoal, useStreetsShown, useUnmatchedWalks } from './queries';
+import { StreetRing } from './StreetRing';
 import { checkingWords, goalWords } from './streetWords';
 import { STREETS_FROM_ZOOM } from './useStreetLines';
 
@@ -37,7 +37,7 @@ function Chip({ icon, fraction = 0, title, detail, onPress, onDismiss }: ChipPro
   return (
     <Glass style={styles.chip}>
       <Touchable onPress={() => onPress()} style={[styles.face, onDismiss && { paddingRight: 0 }]}>
-        <ProgressRing icon={icon} fraction={fraction} />
+        <StreetRing icon={icon} fraction={fraction} />
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
           <Text variant="footnote" color="secondary">

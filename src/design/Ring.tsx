@@ -1,15 +1,19 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useColors } from '../../../design/theme';
+import { withAlpha } from './palette';
+import { useColors } from './theme';
 
 interface Props {
   fraction: number;
   size: number;
   thickness: number;
+  /** The colour of the part that is yet to do. */
+  track?: string;
 }
 
-export function GoalRing({ fraction, size, thickness, children }: PropsWithChildren<Props>) {
+/** Progress, clockwise from the top, around its children. */
+export function Ring({ fraction, size, thickness, track, children }: PropsWithChildren<Props>) {
   const colors = useColors();
   const ring = { cx: size / 2, cy: size / 2, r: (size - thickness) / 2, fill: 'none' };
   const round = 2 * Math.PI * ring.r;
@@ -17,7 +21,11 @@ export function GoalRing({ fraction, size, thickness, children }: PropsWithChild
     <View style={[styles.centre, { width: size, height: size }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
         <Svg width={size} height={size}>
-          <Circle {...ring} stroke={colors.accent} opacity={0.16} strokeWidth={thickness} />
+          <Circle
+            {...ring}
+            stroke={track ?? withAlpha(colors.accent, 0.16)}
+            strokeWidth={thickness}
+          />
           {fraction > 0 && (
             <Circle
               {...ring}
