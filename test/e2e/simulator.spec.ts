@@ -38,10 +38,10 @@ test('a click sends the walker along streets, and fog and route draw though ever
   await expect(app.getByText('Recording')).toBeVisible();
   await sim.mapDrawn();
 
-  // 110 points west and north are 156 m in a straight line, and over 200 m round the block.
+  // 110 points west and north are 156 m in a straight line, and about 400 m round the block.
   const dot = (await app.getByLabel('You are here').boundingBox())!;
   await page.mouse.click(dot.x + dot.width / 2 - 110, dot.y + dot.height / 2 - 110);
-  await expect(app.getByRole('group', { name: /^Distance: (1[89]|2\d)\d m$/ })).toBeVisible();
+  await expect(app.getByRole('group', { name: /^Distance: (39|4[01])\d m$/ })).toBeVisible();
   await expect(async () => {
     const { cleared, route } = await mapColours(page);
     expect(route).toBeGreaterThan(0.1);
