@@ -43,5 +43,7 @@ export function useStored<T>({ key, topics, read, enabled, keepPrevious }: Store
     meta: { topics },
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    // Such keys seldom come round again, and a minute of panning would hold hundreds of lists.
+    gcTime: keepPrevious ? 0 : undefined,
   });
 }

@@ -16,17 +16,21 @@ export function useShown<T>(live: Live<T>, longestGapMs = REDRAW_GAP_MS): T {
   useEffect(() => {
     if (!inFront) return;
     let rest: ReturnType<typeof setTimeout> | undefined;
-    function show(gapMs: number) {
+    let [gapMs, restedAt] = [REDRAW_GAP_MS, -Infinity];
+    function show() {
       if (rest) return;
+      const keepsChanging = performance.now() - restedAt < longestGapMs;
+      gapMs = keepsChanging ? Math.min(2 * gapMs, longestGapMs) : REDRAW_GAP_MS;
       const value = live.get();
       setShown(value);
       rest = setTimeout(() => {
         rest = undefined;
-        if (live.get() !== value) show(Math.min(2 * gapMs, longestGapMs));
+        restedAt = performance.now();
+        if (live.get() !== value) show();
       }, gapMs);
     }
     setShown(live.get());
-    const stop = live.subscribe(() => show(REDRAW_GAP_MS));
+    const stop = live.subscribe(show);
     return () => {
       stop();
       clearTimeout(rest);
