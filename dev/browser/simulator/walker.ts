@@ -29,17 +29,20 @@ export type Walker = ReturnType<typeof createWalker>;
 
 /** The simulated person. Each move resolves when it ends, is stopped or is replaced by another. */
 export function createWalker(clock: SimulatedClock, memory: KeyValueStore) {
-  const saved = remembered(memory, 'walker.whereabouts', { at: HOME, trail: [] as LatLon[] });
+  const saved = remembered(memory, 'walker.whereabouts', {
+    at: HOME,
+    trail: [] as LatLon[],
+    trailEnded: true,
+  });
   const speed = remembered(memory, 'walker.speed', 30);
   const body = createLive<Body>({ ...saved.get().at, t: clock.now(), headingDeg: 0, strideM: 0 });
   const journey = createLive<{ doneM: number; totalM: number } | null>(null);
-  let { trail } = saved.get();
-  let trailEnded = true;
+  let { trail, trailEnded } = saved.get();
   let current: object | null = null;
 
   function save() {
     const { lat, lon } = body.get();
-    saved.set({ at: { lat, lon }, trail: trail.slice(-MAX_SAVED_STEPS) });
+    saved.set({ at: { lat, lon }, trail: trail.slice(-MAX_SAVED_STEPS), trailEnded });
   }
 
   function stop() {
