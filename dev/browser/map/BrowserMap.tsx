@@ -1,4 +1,5 @@
 import {
+  memo,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -17,7 +18,7 @@ import { useSimulator, useValue } from '../simulator/simulator';
 import { borrowCanvas, returnCanvas, type Canvas } from './canvas';
 import { mapLibre } from './mapLibre';
 
-function Pin({ canvas, marker }: { canvas: Canvas; marker: MapMarker }) {
+const Pin = memo(function Pin({ canvas, marker }: { canvas: Canvas; marker: MapMarker }) {
   const { lat, lon, label, anchor, onPress } = marker;
   const [pin] = useState(() => {
     const element = document.createElement('div');
@@ -47,7 +48,7 @@ function Pin({ canvas, marker }: { canvas: Canvas; marker: MapMarker }) {
     ),
     pin.getElement(),
   );
-}
+});
 
 function Credit({ online, bottom }: { online: boolean; bottom: number }) {
   const link = (href: string, text: string) => (
@@ -65,10 +66,12 @@ function Credit({ online, bottom }: { online: boolean; bottom: number }) {
 }
 
 function WhyBlank({ bottom }: { bottom: number }) {
-  const { onlineMap } = useSimulator();
+  const { onlineMap, features } = useSimulator();
+  // Without a position the app shows the whole world, and says why itself.
+  const located = useValue(features.whereabouts.access) === 'granted';
   const wanted = useValue(onlineMap);
   const [read, setRead] = useState(false);
-  if (read) return null;
+  if (read || !located) return null;
   return (
     <div className="map-blank" role="note" style={{ bottom }}>
       <Close label="Hide this note" onPress={() => setRead(true)} />
@@ -102,6 +105,7 @@ export function BrowserMap({ ref, ...props }: MapViewProps) {
 
   useEffect(() => {
     if (!focused) return;
+    performance.mark('fog outlined');
     const borrowed = borrowCanvas(host.current!);
     const { map } = borrowed;
     const listeners = [

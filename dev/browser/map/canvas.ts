@@ -1,10 +1,10 @@
 import type { FeatureCollection } from 'geojson';
-import type { GeoJSONSource, StyleSpecification } from 'maplibre-gl';
+import type { GeoJSONSource, Map as MapLibre, StyleSpecification } from 'maplibre-gl';
 import { palettes, type Scheme } from '../../../src/design/palette';
 import { wrapLon, type Viewport } from '../../../src/geo/coordinates';
 import type { MapCamera, MapFill, MapLine } from '../../../src/services/mapView';
-import { mapLibre } from './mapLibre';
 import { baseLayers, baseSource, overlayLayers } from './style';
+import { thriftyMap } from './thriftyMap';
 
 const EASE_MS = 450;
 const FLY_MS = 1400;
@@ -14,7 +14,15 @@ export type Canvas = ReturnType<typeof createCanvas>;
 
 /** One MapLibre map, in the app's terms. */
 function createCanvas(element: HTMLElement) {
-  const map = new mapLibre.Map({
+  const isShown = () => element.style.opacity === '1';
+
+  function tilesAreComing(map: MapLibre) {
+    if (!map.getSource('lines')) return false;
+    if (!isShown()) return !map.areTilesLoaded();
+    return !map.isSourceLoaded('fills') || !map.isSourceLoaded('lines');
+  }
+
+  const options = {
     container: element,
     attributionControl: false,
     trackResize: false,
@@ -24,7 +32,8 @@ function createCanvas(element: HTMLElement) {
     maxZoom: 19,
     fadeDuration: 0,
     validateStyle: false,
-  });
+  } as const;
+  const map = thriftyMap(options, tilesAreComing);
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   // A tile that fails leaves blank ground under the fog, as on a phone.
@@ -44,8 +53,7 @@ function createCanvas(element: HTMLElement) {
   });
   // The base map loads first, and must not show without its fog.
   map.on('render', () => {
-    if (element.style.opacity === '1' || !map.getSource('fills') || !map.isSourceLoaded('fills'))
-      return;
+    if (isShown() || !map.getSource('fills') || !map.isSourceLoaded('fills')) return;
     element.style.opacity = '1';
     performance.mark('fog drawn');
   });
