@@ -32,8 +32,6 @@ function countBefore(byTime: readonly LibraryAsset[], t: number) {
   return low;
 }
 
-export type PhotoLibraryStandIn = ReturnType<typeof photoLibraryStandIn>;
-
 export function photoLibraryStandIn({ memory, clock, body, files }: World) {
   const permission = remembered<PhotoAccess>(memory, 'photoLibrary.permission', 'undetermined');
   const answer = remembered<PhotoAccess>(memory, 'photoLibrary.answer', 'granted');

@@ -2,8 +2,6 @@ import { createJob, type Work } from '../../live/job';
 import type { SharedFile, ShareSheet } from '../../services/shareSheet';
 import type { Eraser } from '../settings/eraser';
 
-export type ShareJob = ReturnType<typeof createShareJob>;
-
 /** Makes files with progress and Cancel, and then opens the share sheet on them. */
 export function createShareJob({ shareSheet, eraser }: { shareSheet: ShareSheet; eraser: Eraser }) {
   const { state, run, cancel } = createJob<SharedFile[]>();

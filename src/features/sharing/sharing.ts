@@ -6,7 +6,6 @@ import { readWhole, writeWhole, type Files } from '../../services/files';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import type { SharedFile, ShareSheet } from '../../services/shareSheet';
 import type { Clock, System } from '../../services/system';
-import type { Typesetter } from '../../services/typesetter';
 import { formatTime } from '../../text/format';
 import type { MediaItem } from '../media/mediaItem';
 import type { Eraser } from '../settings/eraser';
@@ -31,7 +30,6 @@ interface Deps {
   eraser: Eraser;
   photoLibrary: PhotoLibrary;
   shareSheet: ShareSheet;
-  fallbackTypesetter?: Typesetter;
   walks: WalkStore;
   towns: Towns;
 }
@@ -106,7 +104,6 @@ export function createSharing(deps: Deps) {
 
   return {
     job,
-    fallbackTypesetter: deps.fallbackTypesetter,
     disclose,
     canShare: ({ kind }: MediaItem) => kind === 'photo' || !!photoLibrary.copyVideo,
 

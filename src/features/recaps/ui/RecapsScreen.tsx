@@ -47,7 +47,7 @@ function inRealTime(show: () => void, pause: () => Promise<void>) {
 }
 
 function Recaps() {
-  const { recaps, sharing, clock } = useFeatures();
+  const { recaps, sharing, clock, fallbackTypesetter } = useFeatures();
   const today = dateIn(clock.timeZone(), clock.now());
   const latest = useLatestWalk();
   const [period, setPeriod] = useState<RecapPeriod>('month');
@@ -72,7 +72,7 @@ function Recaps() {
 
   const save = useAction(async () => {
     if (subject && (await options.confirm(subject.recap)))
-      await exportRecap(recaps, await loadKit(sharing.fallbackTypesetter), format, subject);
+      await exportRecap(recaps, await loadKit(fallbackTypesetter), format, subject);
   });
 
   // The preview holds still during an export, which needs the processor more.

@@ -28,7 +28,7 @@ interface Props {
 
 export function Preview({ label, size, maxScale = 1, draw }: Props) {
   const colors = useColors();
-  const { fallbackTypesetter } = useFeatures().sharing;
+  const { fallbackTypesetter } = useFeatures();
   const [image, setImage] = useState<SkImage | null>(null);
   const [shownBy, setShownBy] = useState<{ draw: PreviewDrawing } | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);

@@ -22,7 +22,7 @@ const TICKED_AT_FIRST = 9;
 
 export function ShareScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { sharing } = useFeatures();
+  const { sharing, fallbackTypesetter } = useFeatures();
   const options = usePictureOptions(useScheme());
   const { showEverything, style } = options;
   const progress = useLive(sharing.job.state);
@@ -59,9 +59,8 @@ export function ShareScreen() {
   const share = useAction(async () => {
     if (!shared || !draw || !(await options.confirm(shared))) return;
     const drawPng = async () =>
-      disposing(
-        createPen(await loadKit(sharing.fallbackTypesetter), PORTRAIT, EXPORT_SCALE),
-        (pen) => draw(pen, false).then(pen.png),
+      disposing(createPen(await loadKit(fallbackTypesetter), PORTRAIT, EXPORT_SCALE), (pen) =>
+        draw(pen, false).then(pen.png),
       );
     await sharing.shareWalk(shared.walk, drawPng, chosen);
   });

@@ -7,7 +7,7 @@ import { createKit, type Kit } from './drawing/kit';
 let kit: Kit | undefined;
 
 /** Fonts are read when the first picture is drawn, and kept. */
-export async function loadKit(fallback?: Typesetter) {
+export async function loadKit(fallback: Typesetter | undefined) {
   if (kit) return kit;
   const fonts = await Promise.all(
     Object.entries(fontFiles).map(async ([name, file]) => {

@@ -1,6 +1,7 @@
 import { boundsOf, type Bounds, type LatLon } from '../../../../geo/coordinates';
 import { createCoverage } from '../../../../geo/coverage';
 import { CLEAR_RADIUS_M, uncover } from '../../../../geo/uncover';
+import { inBatches } from '../../../../lists/inBatches';
 import { PRIVACY_RADIUS_M, type Trace } from '../../trace';
 import type { Look } from './looks';
 import { grown, type Box, type Ink, type Outline, type Pen, type Point } from './pen';
@@ -167,8 +168,8 @@ export function createMapPicture(pen: Pen, look: Look, { box, bounds, walks }: F
           const centres = newCentres(lines);
           if (centres.length > 0) await step(() => pen.shape(discs(centres, radius), { color }));
         }
-      for (let from = 0; from < traces.length; from += TRACES_AT_ONCE)
-        await step(() => drawGround(pen, traces.slice(from, from + TRACES_AT_ONCE).flat()));
+      for (const some of inBatches(traces, TRACES_AT_ONCE))
+        await step(() => drawGround(pen, some.flat()));
       for (const lines of routes) {
         drawRoute(pen, lines);
         await pause?.();

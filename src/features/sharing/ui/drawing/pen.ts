@@ -51,10 +51,10 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
   const paint = Skia.Paint();
   paint.setStrokeJoin(library.StrokeJoin.Round);
 
-  let dipped = '';
+  let lastColor = '';
 
-  function dip({ color, alpha = 1, stroke, blend = 'SrcOver' }: Ink) {
-    if (color !== dipped) paint.setColor(Skia.Color((dipped = color)));
+  function paintOf({ color, alpha = 1, stroke, blend = 'SrcOver' }: Ink) {
+    if (color !== lastColor) paint.setColor(Skia.Color((lastColor = color)));
     paint.setAlphaf(alpha);
     paint.setBlendMode(BlendMode[blend]);
     paint.setStyle(stroke ? PaintStyle.Stroke : PaintStyle.Fill);
@@ -108,11 +108,12 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
     kit,
     scale,
     clear: (color: string) => canvas.clear(Skia.Color(color)),
-    box: (box: Box, ink: Ink, corner = 0) => canvas.drawRRect(rounded(box, corner), dip(ink)),
-    dot: ({ x, y }: Point, radius: number, ink: Ink) => canvas.drawCircle(x, y, radius, dip(ink)),
+    box: (box: Box, ink: Ink, corner = 0) => canvas.drawRRect(rounded(box, corner), paintOf(ink)),
+    dot: ({ x, y }: Point, radius: number, ink: Ink) =>
+      canvas.drawCircle(x, y, radius, paintOf(ink)),
 
     shape: (outline: Outline, ink: Ink) =>
-      withPath(outline, (path) => canvas.drawPath(path, dip(ink))),
+      withPath(outline, (path) => canvas.drawPath(path, paintOf(ink))),
 
     /** `at.y` is the middle of the line. Returns the text's width. */
     text(text: string, at: Point, style: Lettering) {
@@ -148,7 +149,7 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
         square,
         FilterMode.Linear,
         MipmapMode.Linear,
-        dip({ color: 'black' }),
+        paintOf({ color: 'black' }),
       );
       image.dispose();
     },
@@ -158,7 +159,8 @@ export function createPen(kit: Kit, area: Omit<Box, 'x' | 'y'> & Partial<Point>,
       const image = source.snapshot();
       transformed(
         () => canvas.scale(1 / scale, 1 / scale),
-        () => canvas.drawImage(image, at.x * scale, at.y * scale, dip({ color: 'black', alpha })),
+        () =>
+          canvas.drawImage(image, at.x * scale, at.y * scale, paintOf({ color: 'black', alpha })),
       );
       image.dispose();
     },

@@ -13,8 +13,6 @@ const MARGIN = 0.09;
 /** Closer than this, a short walk would be one fat blot. */
 const LEAST_WIDTH_M = 700;
 
-export type Projection = ReturnType<typeof project>;
-
 /** Fits the bounds into a box, with a margin, north up. */
 export function project(bounds: Bounds, { x, y, width, height }: Box) {
   const centre = centreOf(bounds);
