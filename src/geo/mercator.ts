@@ -2,6 +2,9 @@ import { lonSpan, wrapLon, type Bounds, type LatLon, type Viewport } from './coo
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS = Math.PI / 180;
+export const EQUATOR_M = 2 * Math.PI * EARTH_RADIUS_M;
+/** Of latitude. */
+export const DEGREE_M = EARTH_RADIUS_M * RADIANS;
 export const MAX_LAT = 85.051128779806;
 export const TILE_POINTS = 256;
 

@@ -1,4 +1,5 @@
 import { wrapLon, type LatLon } from '../../../src/geo/coordinates';
+import { between } from '../../../src/geo/legs';
 import { EARTH_RADIUS_M, RADIANS } from '../../../src/geo/mercator';
 
 export type Path = readonly LatLon[];
@@ -16,13 +17,6 @@ export const gapM = (from: LatLon, to: LatLon) => Math.hypot(...offsetM(from, to
 
 export function lengthOf(path: Path): number {
   return path.reduce((sum, point, i) => sum + gapM(path[i - 1] ?? point, point), 0);
-}
-
-export function between(from: LatLon, to: LatLon, share: number): LatLon {
-  return {
-    lat: from.lat + (to.lat - from.lat) * share,
-    lon: wrapLon(from.lon + wrapLon(to.lon - from.lon) * share),
-  };
 }
 
 /** The path's first metres, or all of it if it is shorter. */

@@ -1,9 +1,10 @@
 import Flatbush from 'flatbush';
 import FlatQueue from 'flatqueue';
 import type { LatLon } from '../../../src/geo/coordinates';
+import { between } from '../../../src/geo/legs';
 import packedWays from '../data/streets.json';
 import { HOME, isInTown } from './extent';
-import { between, gapM, offsetM } from './paths';
+import { gapM, offsetM } from './paths';
 
 /** Long streets get corners in between, so that the nearest corner is always on the nearest street. */
 const MAX_LEG_M = 20;

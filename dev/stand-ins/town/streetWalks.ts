@@ -1,8 +1,9 @@
 import type { LatLon } from '../../../src/geo/coordinates';
+import { between } from '../../../src/geo/legs';
 import type { Fix } from '../../../src/geo/route';
 import { createGpsNoise, seededRandom, shifted } from '../gpsNoise';
 import { HOME, isInTown } from './extent';
-import { between, cutAt, gapM, lengthOf, offsetM, type Path } from './paths';
+import { cutAt, gapM, lengthOf, offsetM, type Path } from './paths';
 import { streetPath } from './streetGraph';
 
 export const WALKING_MPS = 1.4;

@@ -1,3 +1,4 @@
+import { nearestShare } from '../../geo/legs';
 import type { TilePoint } from './tileGrid';
 
 export type TileLine = readonly TilePoint[];
@@ -18,7 +19,7 @@ export function distanceTo(line: TileLine, point: TilePoint): number {
     const y = point[1] - from[1];
     const dx = line[i]![0] - from[0];
     const dy = line[i]![1] - from[1];
-    const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    const along = nearestShare(x, y, dx, dy);
     least = Math.min(least, (x - along * dx) ** 2 + (y - along * dy) ** 2);
   }
   return Math.sqrt(least);

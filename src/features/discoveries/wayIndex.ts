@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { boundsOf, lonSpan, wrapLon, type LatLon } from '../../geo/coordinates';
+import { nearestShare } from '../../geo/legs';
 import { RADIANS } from '../../geo/mercator';
 import { boxAround, greatCircleM } from '../../geo/sphere';
 
@@ -19,7 +20,7 @@ function nearestOn(lines: readonly Line[], point: LatLon): LatLon | null {
       const y = from.lat - point.lat;
       const dx = wrapLon(to.lon - from.lon) * squeeze;
       const dy = to.lat - from.lat;
-      const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+      const along = nearestShare(-x, -y, dx, dy);
       const east = x + along * dx;
       const north = y + along * dy;
       if (east * east + north * north >= least) continue;

@@ -1,9 +1,9 @@
 import { boundsOf, centreOf, type Bounds, type LatLon } from '../../geo/coordinates';
+import { between } from '../../geo/legs';
 import { greatCircleM } from '../../geo/sphere';
 import type { DateRange, LocalDate } from '../../time/localDate';
 import type { MediaItem } from '../media/mediaItem';
 import type { Disclosure, TracedWalk } from '../sharing/sharing';
-import { between } from '../sharing/trace';
 import type { Walk } from '../walks/walk';
 
 /** Walks further apart than this would shrink each other to dots on one map. */

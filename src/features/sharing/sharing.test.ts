@@ -10,8 +10,9 @@ import {
   shifted,
   straightRoute,
 } from '../../../test/support/createTestWalker';
+import { between } from '../../geo/legs';
 import { greatCircleM } from '../../geo/sphere';
-import { between, isHidden, lengthM, withoutCircles } from './trace';
+import { isHidden, lengthM, withoutCircles } from './trace';
 import { looks } from './ui/drawing/looks';
 import { createPen, disposing } from './ui/drawing/pen';
 import { PORTRAIT } from './ui/drawing/sheet';

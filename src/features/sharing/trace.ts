@@ -1,5 +1,6 @@
 import { wrapLon, type LatLon } from '../../geo/coordinates';
-import { EARTH_RADIUS_M, RADIANS } from '../../geo/mercator';
+import { between } from '../../geo/legs';
+import { DEGREE_M, RADIANS } from '../../geo/mercator';
 import { greatCircleM } from '../../geo/sphere';
 import { CLEAR_RADIUS_M, type Lines } from '../../geo/uncover';
 
@@ -7,7 +8,6 @@ export const PRIVACY_RADIUS_M = 200;
 /** The fog that a route clears must stay outside the circle too. */
 const CUT_RADIUS_M = PRIVACY_RADIUS_M + CLEAR_RADIUS_M;
 const STEP_M = 12;
-const M_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** A route as pictures show it: positions alone, a dozen metres apart. */
 export type Trace = Lines;
@@ -40,17 +40,12 @@ export function lengthM(trace: Trace): number {
 export const isHidden = (point: LatLon, circles: readonly LatLon[]) =>
   circles.some((centre) => greatCircleM(centre, point) < CUT_RADIUS_M);
 
-export const between = (a: LatLon, b: LatLon, share: number): LatLon => ({
-  lat: a.lat + (b.lat - a.lat) * share,
-  lon: wrapLon(a.lon + wrapLon(b.lon - a.lon) * share),
-});
-
 /** The shares of the way from a to b at which a step enters and leaves the circle, if it meets it. */
 function crossing(a: LatLon, b: LatLon, centre: LatLon): [number, number] | null {
-  const y = (a.lat - centre.lat) * M_PER_DEGREE;
-  const dy = (b.lat - a.lat) * M_PER_DEGREE;
+  const y = (a.lat - centre.lat) * DEGREE_M;
+  const dy = (b.lat - a.lat) * DEGREE_M;
   if (Math.abs(y) - Math.abs(dy) > CUT_RADIUS_M) return null;
-  const eastM = M_PER_DEGREE * Math.cos(centre.lat * RADIANS);
+  const eastM = DEGREE_M * Math.cos(centre.lat * RADIANS);
   const x = wrapLon(a.lon - centre.lon) * eastM;
   const dx = wrapLon(b.lon - a.lon) * eastM;
 

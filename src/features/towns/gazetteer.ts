@@ -1,7 +1,7 @@
 import { openPointFile } from '../../db/pointFile';
 import { CELLS_ACROSS } from '../../geo/cell';
 import { wrapLon, type LatLon } from '../../geo/coordinates';
-import { EARTH_RADIUS_M, RADIANS } from '../../geo/mercator';
+import { EQUATOR_M, RADIANS } from '../../geo/mercator';
 import { greatCircleM } from '../../geo/sphere';
 import { createMemo } from '../../live/memo';
 import type { BundledData } from '../../services/bundledData';
@@ -29,7 +29,7 @@ const SQUARE_REACH_M = 1_600;
 const CACHED_SQUARES = 512;
 
 export function townOf([id, name, lat, lon, radiusM, countryCode, timeZone]: TownRow): Town {
-  const cellWidthM = (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS)) / CELLS_ACROSS;
+  const cellWidthM = (EQUATOR_M * Math.cos(lat * RADIANS)) / CELLS_ACROSS;
   const cellCount = Math.ceil(Math.PI * (radiusM / cellWidthM) ** 2);
   const centre = { centerLat: lat, centerLon: lon };
   const region = { key: String(id), name, countryCode, ...centre, radiusM, cellCount, timeZone };

@@ -1,6 +1,6 @@
 import { centreOf, wrapLon, type Bounds, type LatLon } from '../../../../geo/coordinates';
 import {
-  EARTH_RADIUS_M,
+  EQUATOR_M,
   latToY,
   RADIANS,
   TILE_POINTS,
@@ -17,7 +17,7 @@ const LEAST_WIDTH_M = 700;
 export function project(bounds: Bounds, { x, y, width, height }: Box) {
   const centre = centreOf(bounds);
   const centreY = (latToY(bounds.north) + latToY(bounds.south)) / 2;
-  const worldM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(yToLat(centreY) * RADIANS);
+  const worldM = EQUATOR_M * Math.cos(yToLat(centreY) * RADIANS);
   const margins = 2 * MARGIN * Math.min(width, height);
   const zoom = Math.min(
     zoomToFit(bounds, width - margins, height - margins),
