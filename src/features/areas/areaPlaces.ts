@@ -8,7 +8,7 @@ import type { TileContent } from './readTile';
 import { tileAt, tilesAround, toLatLon, type Square, type TileId } from './tileGrid';
 
 /** From what a place is and where, since the ids in tiles change from one edition to the next. */
-const stableId = ({ category, name, lat, lon }: Place) =>
+const placeId = ({ category, name, lat, lon }: Place) =>
   `area-${category}-${nameKey(name)}-${lat.toFixed(3)}-${lon.toFixed(3)}`;
 
 /** The places of each tile, and the trails, which take several tiles to recognise. */
@@ -28,7 +28,7 @@ export async function placesOfArea(tiles: ReadonlyMap<TileId, TileContent>): Pro
   const places: Place[] = [];
   for (const found of [...[...tiles.values()].flatMap((content) => content.places), ...trails]) {
     await pace();
-    const place = { ...found, id: stableId(found) };
+    const place = { ...found, id: placeId(found) };
     if (seen.find(place)) continue;
     seen.add(place);
     places.push(place);

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { stableId } from '../../db/stableId';
 import { trackOf } from '../../geo/filter/filter';
 import { encodeMasks } from '../../geo/maskCodec';
 import { areaM2 } from '../../geo/masks';
@@ -12,7 +13,6 @@ import { utcOffsetMin } from '../../time/localDate';
 import { packSeries, tidySeries } from '../heart-rate/series';
 import type { Towns } from '../towns/towns';
 import { spanOf } from '../walks/duplicates';
-import { stableWalkId } from '../walks/stableWalkId';
 import type { IncomingWalk, Walk } from '../walks/walk';
 import type { Refusal, WalkStore } from '../walks/walkStore';
 import { isOnFoot, kindOf, SKIP_REASONS, type OnFoot } from './activity';
@@ -85,7 +85,7 @@ export const tickedAtFirst = ({ kind }: Offer) => kind === 'walk' || kind === 'l
 
 /** Coarse enough that one recording has one id, whether it was saved as GPX, TCX or FIT. */
 function idOf({ t, lat, lon }: Fix): string {
-  return stableWalkId(`file:${Math.floor(t / 1000)}:${lat.toFixed(3)}:${lon.toFixed(3)}`);
+  return stableId(`file:${Math.floor(t / 1000)}:${lat.toFixed(3)}:${lon.toFixed(3)}`);
 }
 
 const shortened = (title: string) =>
@@ -168,7 +168,7 @@ async function previewLayer(
   const tiles = [...new Map(found.map((tile) => [tile.digest, tile])).values()].sort(
     (a, b) => a.tile - b.tile,
   );
-  const id = stableWalkId(`layer:${tiles.map(({ digest }) => digest).join()}`);
+  const id = stableId(`layer:${tiles.map(({ digest }) => digest).join()}`);
   const parts = tiles.flatMap((tile) => tile.parts);
   if (parts.length === 0) return { file: name, reason: 'It holds no cleared ground.' };
   if ((await store.partIds(id)).length === parts.length)

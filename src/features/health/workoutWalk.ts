@@ -1,12 +1,12 @@
+import { stableId } from '../../db/stableId';
 import type { Fix, Route, Track } from '../../geo/route';
 import type { OutgoingWorkout, Workout } from '../../services/healthStore';
 import { lengthMs, withoutGaps } from '../../time/ranges';
-import { stableWalkId } from '../walks/stableWalkId';
 import type { Walk } from '../walks/walk';
 
 /** The app's own workout keeps its walk's id: after a reinstall it may be the only copy. */
 export const walkIdOf = (workout: Workout) =>
-  workout.own?.walkId ?? stableWalkId(`health:${workout.id}`);
+  workout.own?.walkId ?? stableId(`health:${workout.id}`);
 
 /** Splits the fixes at the workout's pauses, and leaves out any taken during one. */
 export function routeOf(workout: Workout, fixes: readonly Fix[]): Route {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { stableId } from '../../db/stableId';
 import { pointSchema } from '../../geo/pointSchema';
 import type { Fix, TimeRange } from '../../geo/route';
 import type { LibraryAsset } from '../../services/photoLibrary';
-import { stableWalkId } from '../walks/stableWalkId';
 
 /** What syncs. The library's own id stays behind, because it differs between devices. */
 export const mediaRecordSchema = pointSchema.extend({
@@ -59,7 +59,7 @@ export function placeAssets(
     const moment = `${walkId} ${kind} ${Math.floor(takenAt / 1000)}`;
     const inBurst = burstSizes.get(moment) ?? 0;
     burstSizes.set(moment, inBurst + 1);
-    const id = stableWalkId(`${moment} ${inBurst}`);
+    const id = stableId(`${moment} ${inBurst}`);
 
     const geotag = position ?? geotags.get(id);
     const place = geotag ?? nearestInTime(lines, takenAt);

@@ -37,7 +37,7 @@ export interface Walk extends TimeRange {
 
 /** A walk that was recorded somewhere else: in Health, in a file or on the watch. */
 export interface IncomingWalk {
-  /** The same on every device and at every attempt. See `stableWalkId`. */
+  /** The same on every device and at every attempt. See `stableId`. */
   id: string;
   source: WalkSource;
   route: Route;

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
+import { stableId } from '../../db/stableId';
 import type { LatLon } from '../../geo/coordinates';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
@@ -17,7 +18,6 @@ import {
 } from '../../services/weatherProvider';
 import { HOUR_MS } from '../../time/localDate';
 import type { Eraser } from '../settings/eraser';
-import { stableWalkId } from '../walks/stableWalkId';
 import type { WalkStore } from '../walks/walkStore';
 import { roughMidpoint } from './midpoint';
 
@@ -86,7 +86,7 @@ export function createWeather(deps: Deps): Weather {
 
   async function put(tx: Transaction, walkId: string, record: WeatherRecord) {
     const { tempC, condition, precipMm, fetchedAt, origin } = record;
-    const weatherId = stableWalkId(`weather:${walkId}`);
+    const weatherId = stableId(`weather:${walkId}`);
     const row = [walkId, weatherId, tempC, condition, precipMm, fetchedAt, origin];
     await tx.run('REPLACE INTO weather VALUES (?, ?, ?, ?, ?, ?, ?)', row);
     await stopWaiting(tx, walkId);
