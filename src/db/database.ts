@@ -23,6 +23,10 @@ export async function first<Row>(sql: Sql, statement: string, params?: readonly 
   return (await sql.all<Row>(statement, params))[0] ?? null;
 }
 
+export async function countRows(sql: Sql, table: string) {
+  return (await first<{ n: number }>(sql, `SELECT count(*) AS n FROM ${table}`))!.n;
+}
+
 async function inTransaction<T>(sql: Sql, work: (tx: Transaction) => Promise<T>): Promise<T> {
   const committed: (() => void)[] = [];
   let result: T;

@@ -49,3 +49,8 @@ export function boundsOf(points: readonly LatLon[]): Bounds | null {
   }
   return { south, north, west: wrapLon(first.lon + west), east: wrapLon(first.lon + east) };
 }
+
+export const contains = (bounds: Bounds, { lat, lon }: LatLon) =>
+  lat >= bounds.south &&
+  lat <= bounds.north &&
+  lonSpan({ ...bounds, east: lon }) <= lonSpan(bounds);

@@ -1,4 +1,4 @@
-import { first, type Transaction } from '../../db/database';
+import { countRows, type Transaction } from '../../db/database';
 import { isDeleted } from '../../db/ledger';
 import type { Work } from '../../live/job';
 import type { FileSource } from '../../services/files';
@@ -72,8 +72,7 @@ export async function restore(
     );
   }
 
-  const countSpares = async () =>
-    (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM spareWalks'))!.n;
+  const countSpares = () => countRows(db, 'spareWalks');
 
   await readBackup(file, async (records, bytesRead) => {
     records.forEach(usable);

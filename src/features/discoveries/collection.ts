@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { first, type Database, type Transaction } from '../../db/database';
+import { countRows, first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { withinBounds } from '../../db/withinBounds';
 import type { Bounds } from '../../geo/coordinates';
@@ -55,7 +55,7 @@ export function createCollection({ db, ledger, changes }: CollectionDeps) {
   return {
     add: (tx: Transaction, discovery: Collected) => edit(tx, discovery.id, discovery),
     remove: (id: string) => db.transaction((tx) => edit(tx, id, null)),
-    count: async () => (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM discoveries'))!.n,
+    count: () => countRows(db, 'discoveries'),
     /** Newest first. */
     all: () => db.all<Discovery>('SELECT * FROM discoveries ORDER BY collectedAt DESC'),
     ofWalk: (walkId: string) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { first, type Database, type Transaction } from '../../db/database';
+import { countRows, first, type Database, type Transaction } from '../../db/database';
 import type { Ledger } from '../../db/ledger';
 import { withinBounds } from '../../db/withinBounds';
 import type { Bounds } from '../../geo/coordinates';
@@ -139,7 +139,7 @@ export function createSpots({ db, ledger, changes, background, files, clock, sys
         await ledger.edited(tx, KIND, id);
       });
     },
-    count: async () => (await first<{ n: number }>(db, 'SELECT count(*) AS n FROM spots'))!.n,
+    count: () => countRows(db, 'spots'),
     /** Newest first. */
     list: () => db.all<Spot>('SELECT * FROM spots ORDER BY createdAt DESC'),
     within(bounds: Bounds) {

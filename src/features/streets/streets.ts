@@ -1,4 +1,4 @@
-import { first } from '../../db/database';
+import { countRows, first } from '../../db/database';
 import { readMark, writeMark } from '../../db/marks';
 import type { LatLon } from '../../geo/coordinates';
 import { createPacer } from '../../live/job';
@@ -119,8 +119,7 @@ export function createStreets(deps: Deps) {
       ),
 
     /** How many walks are yet to be matched to streets. Its topic is 'unmatchedWalks'. */
-    unmatchedWalks: async () =>
-      (await first<{ walks: number }>(db, 'SELECT count(*) AS walks FROM unmatchedWalks'))!.walks,
+    unmatchedWalks: () => countRows(db, 'unmatchedWalks'),
 
     /** The Map's switch. Until the user touches it, it comes on with the first area. */
     isShown: async () =>

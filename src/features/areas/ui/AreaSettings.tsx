@@ -5,10 +5,10 @@ import { Row } from '../../../design/Row';
 import { Section } from '../../../design/Section';
 import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
-import { counted, formatDate } from '../../../text/format';
-import { dateIn } from '../../../time/localDate';
+import { counted } from '../../../text/format';
 import { useFeatures } from '../../../useFeatures';
 import { showOnMap } from '../../map/ui/showOnMap';
+import { useDayOf } from '../../shell/ui/useDayOf';
 import type { Area } from '../areaStore';
 import { areaBounds } from '../tileGrid';
 import { AreaDownload } from './AreaDownload';
@@ -22,7 +22,8 @@ const CHOICES = [
 ] as const;
 
 export function AreaSettings() {
-  const { areas, clock } = useFeatures();
+  const { areas } = useFeatures();
+  const dayOf = useDayOf();
   const stored = useAreas().data ?? [];
   const unfinished = useUnfinishedArea();
   const getArea = useGetArea();
@@ -55,7 +56,7 @@ export function AreaSettings() {
           icon="layers"
           tone="info"
           title={area.name}
-          detail={`${counted(area.places, 'place')} · ${formatDate(dateIn(clock.timeZone(), area.fetchedAt), 'medium')}`}
+          detail={`${counted(area.places, 'place')} · ${dayOf(area.fetchedAt)}`}
           onPress={() => manage.run(area)}
         />
       ))}

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { useScheme } from '../../../design/theme';
-import { Gradient, Layers, useSvgId } from '../../pro/ui/Layers';
+import { useSvgId } from '../../../design/useSvgId';
+import { Gradient, Layers } from '../../pro/ui/Layers';
 import type { Artwork } from '../artwork';
 
 const RIM = ['#FFF0B8', '#E9B44C', '#B97A1E'];

@@ -5,9 +5,9 @@ import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
 import { formatDistance } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
-import { OpenWalkButton } from '../../pro/ui/OpenWalkButton';
-import { useDayOf } from '../../pro/ui/useDayOf';
 import { useIsPro } from '../../pro/ui/useIsPro';
+import { useDayOf } from '../../shell/ui/useDayOf';
+import { OpenWalkButton } from '../../walks/ui/OpenWalkButton';
 import type { Badge } from '../badges';
 import { BadgeArt } from './BadgeArt';
 

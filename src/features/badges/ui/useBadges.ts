@@ -1,5 +1,5 @@
 import { useFeatures, useStored } from '../../../useFeatures';
-import { useToday } from '../../pro/ui/useToday';
+import { useToday } from '../../shell/ui/useToday';
 
 export function useBadges() {
   const { badges } = useFeatures();

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../design/Icon';
 import { TOUCH, useColors } from '../../../design/theme';
-import { lonSpan, type Bounds, type LatLon, type Viewport } from '../../../geo/coordinates';
+import { contains, type Viewport } from '../../../geo/coordinates';
 import { groupPins } from '../../../geo/pinGroups';
 import type { MapMarker } from '../../../services/mapView';
 import { useFeatures, useStored } from '../../../useFeatures';
@@ -13,11 +13,6 @@ import { topics, useNearby } from './queries';
 
 /** Further out, the map is about the fog. */
 const LEAST_ZOOM = 12;
-
-const holds = (bounds: Bounds, { lat, lon }: LatLon) =>
-  lat >= bounds.south &&
-  lat <= bounds.north &&
-  lonSpan({ ...bounds, east: lon }) <= lonSpan(bounds);
 
 function Marker({ discovery }: { discovery: Discovery }) {
   const colors = useColors();
@@ -69,7 +64,7 @@ export function useDiscoveryMarkers(viewport: Viewport | null): readonly MapMark
     // A fixed order, or markers would swap as the walker moves. The arrow's place always shows.
     waiting.sort((a, b) => (a.id < b.id ? -1 : 1));
     const inView = [...(nearest ? [nearest] : []), ...(collected ?? []), ...waiting].filter(
-      (place) => holds(viewport.bounds, place),
+      (place) => contains(viewport.bounds, place),
     );
     return groupPins(inView, viewport.zoom, TOUCH).map(([first]) => markerOf(first));
   }, [viewport, nearby, collected]);

@@ -5,24 +5,24 @@ import { Section } from '../../../design/Section';
 import { Empty, Loaded } from '../../../design/States';
 import { Text } from '../../../design/Text';
 import { useAction } from '../../../design/useAction';
-import { counted, formatArea, formatDate } from '../../../text/format';
-import { dateIn } from '../../../time/localDate';
+import { counted, formatArea } from '../../../text/format';
 import { useFeatures, useLive, useStored } from '../../../useFeatures';
+import { useDayOf } from '../../shell/ui/useDayOf';
 import type { PastImport } from '../importStore';
 import { FailureBanner } from './FailureBanner';
 import { ShortList } from './ShortList';
 import { useUndo } from './useUndo';
 
 function PastImportRow({ id, name, importedAt, walks, areaM2 }: PastImport) {
-  const { clock, settings } = useFeatures();
-  const { units } = useLive(settings);
+  const { units } = useLive(useFeatures().settings);
+  const dayOf = useDayOf();
   const undo = useUndo();
   const amount = walks > 0 ? counted(walks, 'walk') : formatArea(areaM2, units);
   return (
     <Row
       icon={walks > 0 ? 'route' : 'layers'}
       title={name}
-      detail={`${amount} · ${formatDate(dateIn(clock.timeZone(), importedAt), 'medium')}`}
+      detail={`${amount} · ${dayOf(importedAt)}`}
       trailing={
         <Text variant="label" color="danger">
           {walks > 0 ? 'Undo' : 'Remove'}

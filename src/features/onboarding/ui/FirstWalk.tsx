@@ -1,8 +1,8 @@
-import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, Mask, Path, Rect } from 'react-native-svg';
 import { iconPaths, type IconName } from '../../../design/iconPaths';
 import { useColors } from '../../../design/theme';
+import { useSvgId } from '../../../design/useSvgId';
 
 const AVENUES = [-210, -150, -90, -30, 30, 90, 150, 210, 270, 330, 390, 450, 510];
 const STREETS = AVENUES.map((at) => `M${at} -240V600M-240 ${at}H600`).join('');
@@ -26,7 +26,7 @@ const EVERYWHERE = { x: -240, y: -240, width: 840, height: 840 };
 /** A town under fog, with one leg of a walk cleared for each icon. */
 export function FirstWalk({ icons }: { icons: readonly IconName[] }) {
   const colors = useColors();
-  const maskId = useId().replace(/\W/g, '');
+  const maskId = useSvgId();
   const legs = LEGS.slice(0, icons.length);
   const trail = legs.map(({ path }) => path).join('');
   return (

@@ -1,9 +1,5 @@
-import { useId } from 'react';
 import { LinearGradient, Path, Stop } from 'react-native-svg';
 import type { Layer } from '../drawing';
-
-/** Ids are shared by every drawing on a web page, so each drawing needs its own. */
-export const useSvgId = () => `svg${useId().replace(/\W/g, '')}`;
 
 export function Gradient({
   id,

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Defs, Rect } from 'react-native-svg';
 import { useScheme } from '../../../design/theme';
+import { useSvgId } from '../../../design/useSvgId';
 import { block, fill, line, oval, peak, pine, twinkle } from '../drawing';
-import { Gradient, Layers, useSvgId } from './Layers';
+import { Gradient, Layers } from './Layers';
 
 const TIMES_OF_DAY = {
   light: {

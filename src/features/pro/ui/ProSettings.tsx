@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Row } from '../../../design/Row';
 import { Section } from '../../../design/Section';
 import { useFeatures, useLive } from '../../../useFeatures';
-import { useDayOf } from './useDayOf';
+import { useDayOf } from '../../shell/ui/useDayOf';
 import { useRestore } from './useRestore';
 
 export function ProSettings() {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Button } from '../../../design/Button';
-import { useWalk } from '../../walks/ui/queries';
+import { useWalk } from './queries';
 
 /** Shows nothing while the walk is still going, or once it has been deleted. */
 export function OpenWalkButton({ walkId, onOpen }: { walkId: string; onOpen?: () => void }) {
