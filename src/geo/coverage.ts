@@ -3,8 +3,6 @@ import { areaM2 } from './masks';
 import { outline } from './outline';
 import { createPyramid, memoryShelf } from './pyramid';
 
-export type Coverage = ReturnType<typeof createCoverage>;
-
 /** Cleared ground held in memory alone, for pictures of some walks or of a moment in the past. */
 export function createCoverage() {
   const shelf = memoryShelf();

@@ -6,7 +6,7 @@ import { TOP_ZOOM, type TileOf } from './pyramid';
 import { grown, rasterOf, shrunk, type Raster, type TileBox } from './raster';
 import type { Vertex } from './shoreline';
 
-export const MAX_VERTICES = 12_000;
+const MAX_VERTICES = 12_000;
 const SOFT_EDGE_FROM_ZOOM = 15;
 const SMOOTH_FROM_ZOOM = 16;
 const MOST_TILES = 4096;

@@ -1,10 +1,10 @@
 import { CELLS_ACROSS } from './cell';
 import type { LatLon } from './coordinates';
-import { EARTH_RADIUS_M, RADIANS } from './mercator';
+import { EQUATOR_M, RADIANS } from './mercator';
 
 export const PATCHES_ACROSS = CELLS_ACROSS * 32;
 
-const EQUATOR_PATCH_M = (2 * Math.PI * EARTH_RADIUS_M) / PATCHES_ACROSS;
+const EQUATOR_PATCH_M = EQUATOR_M / PATCHES_ACROSS;
 const PER_DEGREE = PATCHES_ACROSS / 360;
 const PER_RADIAN = PATCHES_ACROSS / (2 * Math.PI);
 const HALF_WORLD = PATCHES_ACROSS / 2;

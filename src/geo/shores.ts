@@ -1,7 +1,7 @@
 import type { Raster } from './raster';
 
 /** A closed line between fog and clear ground. */
-export interface Shore {
+interface Shore {
   /** Its first crossing in reading order: even around a clearing, odd around an island of fog. */
   first: number;
   /** The pixels that it encloses. */

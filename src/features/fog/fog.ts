@@ -8,6 +8,7 @@ import { outline } from '../../geo/outline';
 import { createPyramid } from '../../geo/pyramid';
 import { samplesOf } from '../../geo/samples';
 import { uncover, type Lines } from '../../geo/uncover';
+import { inBatches } from '../../lists/inBatches';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
 import { createPacer } from '../../live/job';
@@ -20,11 +21,11 @@ import type { Towns } from '../towns/towns';
 import { createOverlay, type ActiveFog } from './activeFog';
 import { createCellCache } from './cellCache';
 import { readAllCleared, readCells } from './cellRows';
-import { beginFogEdit, cellsBeside, clearedBefore, inBatches, type FogEdit } from './fogEdit';
+import { beginFogEdit, CELLS_AT_ONCE, cellsBeside, clearedBefore, type FogEdit } from './fogEdit';
 import { readMasks, walkIdsIn } from './maskRows';
 import { addOwner, findOwner, LAYER_START, type WalkRef } from './owners';
 
-export type { ActiveFog, NewGround, WalkRef };
+export type { NewGround, WalkRef };
 
 const STAMP_MARK = 'fogStamp';
 const NOTHING_CLEARED = 'nothing cleared';
@@ -170,7 +171,7 @@ export function createFog({
       const edit = beginFogEdit(tx, towns);
       const layer =
         (await findOwner(tx, id)) ?? (await newOwner(tx, edit, { id, startedAt: LAYER_START }));
-      for (const cells of inBatches([...masks.keys()])) {
+      for (const cells of inBatches([...masks.keys()], CELLS_AT_ONCE)) {
         const old = await readMasks(tx, id, cells);
         const merged: WritableMasks = new Map();
         for (const cell of cells) {

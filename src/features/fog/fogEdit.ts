@@ -9,6 +9,7 @@ import {
   type WritableMasks,
 } from '../../geo/masks';
 import { PROBE_REACH_M } from '../../geo/newGround';
+import { inBatches } from '../../lists/inBatches';
 import type { Sql } from '../../services/sql';
 import type { Towns } from '../towns/towns';
 import { readCells, UNSEEN_CELL, writeCells, type Cell } from './cellRows';
@@ -24,15 +25,9 @@ import { cellsClearedSince, deleteMasks, masksAfter, writeMasks } from './maskRo
 import { earlierThan, walkIdsOf, type Owner, type WalkRef } from './owners';
 
 /** An imported layer can hold a hundred thousand cells. */
-const CELLS_AT_ONCE = 400;
+export const CELLS_AT_ONCE = 400;
 const FIRST_HEIRS = 16;
 const MOST_HEIRS = 512;
-
-export function inBatches<T>(items: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / CELLS_AT_ONCE) }, (_, i) =>
-    items.slice(i * CELLS_AT_ONCE, (i + 1) * CELLS_AT_ONCE),
-  );
-}
 
 /** Gives an owner the patches of its mask that nobody cleared before it. Null if there are none. */
 function claim(cell: Cell, owner: PlacedClaimant, mask: Mask, trail: Mask) {
@@ -51,7 +46,7 @@ const withdraw = (cell: Cell, owner: Owner, patches: Mask): Cell => ({
 });
 
 /** Passes what a removed owner cleared first to those who came next, reading no more than it must. */
-async function bequeath(sql: Sql, id: CellId, cell: Cell, removed: Owner, patches: Mask) {
+async function passOn(sql: Sql, id: CellId, cell: Cell, removed: Owner, patches: Mask) {
   let unclaimed = patches;
   let after: WalkRef = removed;
   for (let limit = FIRST_HEIRS; ; limit = Math.min(MOST_HEIRS, limit * 4)) {
@@ -135,7 +130,7 @@ export function beginFogEdit(sql: Sql, towns: Pick<Towns, 'at' | 'remember'>) {
     },
 
     async remove(owner: Owner) {
-      for (const ids of inBatches(await deleteMasks(sql, owner))) {
+      for (const ids of inBatches(await deleteMasks(sql, owner), CELLS_AT_ONCE)) {
         const changed = new Map<CellId, Cell>();
         const lost: WritableMasks = new Map();
         const withHeirs = await cellsClearedSince(sql, ids, owner.startedAt);
@@ -143,7 +138,7 @@ export function beginFogEdit(sql: Sql, towns: Pick<Towns, 'at' | 'remember'>) {
           const patches = claimedBy(cell.firsts, owner.owner);
           if (isEmpty(patches)) continue;
           const left = withdraw(cell, owner, patches);
-          changed.set(id, withHeirs.has(id) ? await bequeath(sql, id, left, owner, patches) : left);
+          changed.set(id, withHeirs.has(id) ? await passOn(sql, id, left, owner, patches) : left);
           lost.set(id, patches);
         }
         outdateLater(owner, lost, [await readCells(sql, cellsBeside(lost)), changed]);
