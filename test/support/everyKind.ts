@@ -5,9 +5,8 @@ import type { Walker } from '../../dev/stand-ins/node/walker';
 import { fogOfWorldTiles, zipBytes } from '../../dev/stand-ins/sampleFiles';
 import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { latToY, lonToX } from '../../src/geo/mercator';
+import { PATCHES_ACROSS } from '../../src/geo/patch';
 import { writeWhole } from '../../src/services/files';
-
-const PATCHES_ACROSS = 2 ** 22;
 
 /** Uses the app until it holds every kind of record, a spare copy, and a deleted walk and spot. */
 export async function makeEveryKind(walker: Walker) {

@@ -5,8 +5,6 @@ interface Timer {
   callback: () => void;
 }
 
-export type ManualClock = ReturnType<typeof manualClock>;
-
 /** Time that passes only when told to. */
 export function manualClock(startAt: number, startZone: string) {
   let [now, zone] = [startAt, startZone];

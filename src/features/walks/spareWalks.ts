@@ -86,7 +86,7 @@ export async function handOver(
 
 /** Decides from the synced records alone, so that every phone sets the same copies aside. */
 export function createSpareSorter(ledger: Ledger, writer: WalkWriter) {
-  async function estateOf(tx: Transaction, walk: Walk) {
+  async function handoverOf(tx: Transaction, walk: Walk) {
     const attachments: Attachment[] = [];
     for (const kind of ledger.kinds.values()) {
       const body = kind.walkIdOf && !kind.staysWithSpare && (await kind.read(tx, walk.id));
@@ -96,19 +96,19 @@ export function createSpareSorter(ledger: Ledger, writer: WalkWriter) {
   }
 
   async function setAside(tx: Transaction, walk: Walk) {
-    const estate = await estateOf(tx, walk);
-    await putSpare(tx, estate.from);
+    const handover = await handoverOf(tx, walk);
+    await putSpare(tx, handover.from);
     await writer.remove(tx, walk, 'merged');
-    await handOver(tx, ledger, estate);
+    await handOver(tx, ledger, handover);
   }
 
   /** A spare copy may take the walk's place. */
   async function removeShown(tx: Transaction, walk: Walk, cause: WalkCause) {
-    const estate = (await sparesDuring(tx, walk)).length > 0 && (await estateOf(tx, walk));
+    const handover = (await sparesDuring(tx, walk)).length > 0 && (await handoverOf(tx, walk));
     await writer.remove(tx, walk, cause);
-    if (!estate) return;
+    if (!handover) return;
     await sortSpares(tx, walk);
-    await handOver(tx, ledger, estate);
+    await handOver(tx, ledger, handover);
   }
 
   /** Call it whenever a walk comes, goes or is first edited. */

@@ -2,7 +2,7 @@ import type { Bounds } from '../../geo/coordinates';
 import type { Route, TimeRange } from '../../geo/route';
 import type { LocalDate } from '../../time/localDate';
 
-export type WalkState = 'recording' | 'paused' | 'finished' | 'discarded';
+type WalkState = 'recording' | 'paused' | 'finished' | 'discarded';
 export type WalkSource = 'app' | 'watch' | 'imported';
 
 /** `startedAt` and `endedAt` span the whole recording; cuts leave them alone. */

@@ -28,22 +28,14 @@ import {
   type WalkQuery,
   type WalkTotals,
 } from './walkRows';
-import {
-  createWalkWriter,
-  UNTOUCHED,
-  type WalkCause,
-  type WalkEvent,
-  type WriterDeps,
-} from './walkWriter';
-
-export type { WalkCause, WalkEvent };
+import { createWalkWriter, UNTOUCHED, type WalkEvent, type WriterDeps } from './walkWriter';
 
 /** `known` has this id; `duplicate` overlaps a stored walk in time and place. */
 export type Refusal = 'known' | 'duplicate' | 'deleted' | 'no-route';
 
-export type AddResult = { added: Walk } | { refused: Refusal };
+type AddResult = { added: Walk } | { refused: Refusal };
 
-export interface AddOptions {
+interface AddOptions {
   /** Only an explicit re-import or restore brings a deleted walk back. */
   revive?: boolean;
   /** Saves what came with the walk, such as heart rate, in the walk's own transaction. */
