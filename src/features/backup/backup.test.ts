@@ -4,12 +4,9 @@ import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import { createTestWalker, HOME, straightRoute } from '../../../test/support/createTestWalker';
 import { contentsOf, makeEveryKind } from '../../../test/support/everyKind';
 import { createProWalker } from '../../../test/support/proWalker';
-import { readWhole } from '../../services/files';
+import { backUp } from '../../../test/support/syncing';
 import { fileOf } from '../file-import/formats/chunks';
 import { UnusableBackup } from './backupFile';
-
-const backUp = async ({ features }) =>
-  readWhole(features.files, (await features.backup.create()).result.file.uri);
 
 async function restore(walker, bytes) {
   const end = await walker.features.backup.restore(fileOf('a.walkbackup', bytes));

@@ -14,6 +14,7 @@ import {
   withPause,
   zipBytes,
 } from '../../../test/support/importing';
+import { turnOnAndSync } from '../../../test/support/syncing';
 import { latToY, lonToX } from '../../geo/mercator';
 import { failedFile } from '../../services/fileInbox';
 import { tickedAtFirst } from './preview';
@@ -247,26 +248,19 @@ describe('a Fog of World layer', () => {
       await createTestWalker(),
     ];
     const state = async (walker) => [await walker.features.fileImport.list(), fogOf(walker)];
-    async function sync(...walkers) {
-      for (const { features, settle } of walkers) {
-        await features.sync.setEnabled(true);
-        await features.sync.now();
-        await settle();
-      }
-    }
     await importFiles(first, [snapshot(12_000)]);
-    await sync(first, synced);
+    await turnOnAndSync(first, synced);
     const { uri } = (await first.features.backup.create()).result.file;
     await restored.features.backup.restore(await first.world.files.open(uri));
     expect(await state(synced)).toEqual(await state(first));
     expect(await state(restored)).toEqual(await state(first));
 
     await undoLatest(synced);
-    await sync(synced, first);
+    await turnOnAndSync(synced, first);
     expect(await state(first)).toEqual([[], new Map()]);
 
     await importFiles(first, [snapshot(12_000)]);
-    await sync(first, synced);
+    await turnOnAndSync(first, synced);
     expect(patches(synced)).toBe(12_000 * 16);
   });
 

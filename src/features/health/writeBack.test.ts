@@ -6,8 +6,8 @@ import {
   START_AT,
   straightRoute,
 } from '../../../test/support/createTestWalker';
+import { backUp } from '../../../test/support/syncing';
 import { connectHealth } from '../../../test/support/workouts';
-import { readWhole } from '../../services/files';
 import { HOUR_MS, MINUTE_MS } from '../../time/localDate';
 import { fileOf } from '../file-import/formats/chunks';
 
@@ -91,10 +91,10 @@ test.each([
   ['over Health’s copy', (w) => w.features.health.reimport().then(w.settle)],
 ])('a backup restored %s writes nothing, and a trim still finds its workout', async (_, before) => {
   const w = await connectedWalker();
-  const { backup, eraser, files, health, walks } = w.features;
+  const { backup, eraser, health, walks } = w.features;
   const { id, startedAt, endedAt } = await w.walk(route);
   const workouts = written(w);
-  const bytes = await readWhole(files, (await backup.create()).result.file.uri);
+  const bytes = await backUp(w);
   await eraser.eraseAll();
   await before(w);
   await backup.restore(fileOf('a.walkbackup', bytes));

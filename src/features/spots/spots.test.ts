@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
 import { HOME, type TestWalker } from '../../../test/support/createTestWalker';
 import { createProWalker, restoredCopy, setPlan } from '../../../test/support/proWalker';
+import { turnOnAndSync } from '../../../test/support/syncing';
 import { readWhole, writeWhole } from '../../services/files';
 import { problemsWith } from './spot';
 
@@ -137,20 +138,14 @@ test('a view across ±180° holds the spots on both sides', async () => {
 test('a spot, its new photo and its deletion each reach another phone', async () => {
   const cloud = memoryCloud();
   const [one, other] = [await createProWalker({ cloud }), await createProWalker({ cloud })];
-  async function sync(...phones: TestWalker[]) {
-    for (const phone of phones) {
-      await phone.features.sync.setEnabled(true);
-      await phone.features.sync.now();
-    }
-  }
   const id = await one.features.spots.pin({ ...BENCH, photoUri: await photo(one, 1) }, null);
-  await sync(one, other);
+  await turnOnAndSync(one, other);
   const spot = (await other.features.spots.open(id))!;
   await other.features.spots.edit(spot, { ...BENCH, photoUri: await photo(other, 2) });
-  await sync(other, one);
+  await turnOnAndSync(other, one);
   expect(await photoOf(one, id)).toEqual([2]);
 
   await one.features.spots.delete(id);
-  await sync(one, other);
+  await turnOnAndSync(one, other);
   expect(await other.features.spots.count()).toBe(0);
 });

@@ -13,6 +13,7 @@ import {
   START_AT,
   straightRoute,
 } from '../../../test/support/createTestWalker';
+import { turnOnAndSync } from '../../../test/support/syncing';
 import { greatCircleM } from '../../geo/sphere';
 import { DAY_MS } from '../../time/localDate';
 import { tileAt } from '../areas/tileGrid';
@@ -268,22 +269,16 @@ test('"Can’t be walked" and home reach another phone, and spare a namesake', a
     await inTown(ways, { cloud }),
     await inTown(ways, { cloud, download: false }),
   ];
-  async function sync(...phones) {
-    for (const { walker } of phones) {
-      await walker.features.sync.setEnabled(true);
-      await walker.features.sync.now();
-    }
-  }
   await one.walker.features.streets.block({ name: 'Mill Lane', ...HOME });
   await one.walker.features.streets.moveHome(HOME);
-  await sync(one, two);
+  await turnOnAndSync(one.walker, two.walker);
   await two.getArea();
   const { streets } = two.walker.features;
   expect(await two.left()).toEqual(['Mill Lane 300']);
   expect(await streets.home()).toEqual({ ...HOME, chosen: true });
 
   await streets.unblock((await streets.blocked())[0].id);
-  await sync(two, one);
+  await turnOnAndSync(two.walker, one.walker);
   expect(await one.left()).toEqual(['Mill Lane 200', 'Mill Lane 300']);
 });
 

@@ -2,48 +2,11 @@ import { cpSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { memoryCloud } from '../../../dev/stand-ins/node/memoryCloud';
-import {
-  createTestWalker,
-  HOME,
-  recordedRoute,
-  START_AT,
-  straightRoute,
-} from '../../../test/support/createTestWalker';
+import { HOME, recordedRoute, straightRoute } from '../../../test/support/createTestWalker';
 import { createProWalker } from '../../../test/support/proWalker';
+import { sync, twoPhones, walksOn } from '../../../test/support/syncing';
 import { writeWhole } from '../../services/files';
-import { DAY_MS } from '../../time/localDate';
-import { decodeBatch } from './batch';
 import { batchKey } from './cloudKeys';
-
-const walksOn = (phone) => phone.features.walks.list();
-const pauseOf = (phone) => phone.features.sync.outcome.get()?.paused;
-
-async function sync(...phones) {
-  for (const phone of phones) {
-    await phone.features.sync.now();
-    await phone.settle();
-    expect(phone.features.sync.outcome.get()?.failed).toBeUndefined();
-  }
-}
-
-async function twoPhones() {
-  const cloud = memoryCloud();
-  const reads = [];
-  async function addPhone(options = {}) {
-    const read = (path) => (reads.push(path), cloud.read(path));
-    const phone = await createTestWalker({ cloud: { ...cloud, read }, inMemory: true, ...options });
-    await phone.features.sync.setEnabled(true);
-    await phone.settle();
-    return phone;
-  }
-  const records = () =>
-    [...cloud.files]
-      .filter(([path]) => path.endsWith('.records'))
-      .flatMap(([, bytes]) => decodeBatch(bytes));
-  // B's clock is a week slow.
-  const [a, b] = [await addPhone(), await addPhone({ now: START_AT - 7 * DAY_MS })];
-  return { a, b, addPhone, files: cloud.files, reads, records };
-}
 
 test('a finished walk goes up by itself and arrives on return to the app; one in progress stays', async () => {
   const { a, b, files } = await twoPhones();
@@ -288,108 +251,4 @@ describe('cloud files', () => {
     await sync(b);
     expect(received).toEqual(['hello']);
   });
-});
-
-describe('sync pauses', () => {
-  test.each([
-    ['signed-out', (phone, on) => phone.standIns.cloudStore.signedInAs.set(on ? null : 'personal')],
-    ['offline', (phone, on) => phone.world.online.set(!on)],
-    ['storage-full', (phone, on) => phone.standIns.cloudStore.full.set(on)],
-  ])('when %s, and goes on by itself', async (cause, set) => {
-    const { a, b } = await twoPhones();
-    set(a, true);
-    const walk = await a.importWalk();
-    await sync(a, b);
-    expect(pauseOf(a)).toBe(cause);
-    expect(await walksOn(b)).toEqual([]);
-
-    set(a, false);
-    await a.wait(5000);
-    await sync(b);
-    expect(pauseOf(a)).toBeUndefined();
-    expect(await walksOn(b)).toMatchObject([{ id: walk.id }]);
-  });
-
-  test('when the account changes in the middle of a sync', async () => {
-    const { a, b, files } = await twoPhones();
-    await b.walk();
-    await sync(b);
-    await a.importWalk();
-    a.features.walks.events.subscribe(() => a.standIns.cloudStore.signedInAs.set('other'));
-    await a.wait(5000);
-    expect(pauseOf(a)).toBe('other-account');
-    expect([...files.keys()].filter((path) => path.startsWith('other'))).toEqual([]);
-  });
-
-  test('for another account, and sends it nothing until asked to', async () => {
-    const { a, files } = await twoPhones();
-    const inOther = () => [...files.keys()].filter((path) => path.startsWith('other'));
-    await a.importWalk();
-    await sync(a);
-    a.standIns.cloudStore.signedInAs.set('other');
-    await a.relaunch();
-    await a.importWalk();
-    await sync(a);
-    expect(pauseOf(a)).toBe('other-account');
-    expect(inOther()).toEqual([]);
-
-    await a.features.sync.rejoin();
-    await a.settle();
-    expect(decodeBatch(files.get(inOther()[0])).filter(({ kind }) => kind === 'walk')).toHaveLength(
-      2,
-    );
-  });
-});
-
-describe('Delete all data', () => {
-  test('that leaves the iCloud copy turns sync off', async () => {
-    const { a } = await twoPhones();
-    const walk = await a.importWalk();
-    await sync(a);
-    await a.features.eraser.eraseAll();
-    await a.relaunch();
-    expect(await walksOn(a)).toEqual([]);
-
-    await a.features.sync.setEnabled(true);
-    await a.settle();
-    expect(await walksOn(a)).toEqual([walk]);
-  });
-
-  test.each([
-    ['rejoin', 1],
-    ['followErasure', 0],
-  ])('reaches iCloud once online, and another phone stops and asks (%s)', async (answer, left) => {
-    const { a, b, records } = await twoPhones();
-    await a.importWalk();
-    await sync(a, b);
-    a.world.online.set(false);
-    await a.features.sync.eraseEverywhere();
-    await a.relaunch();
-    a.world.online.set(true);
-    await sync(a, b);
-    expect(records()).toEqual([]);
-    expect(pauseOf(b)).toBe('erased-elsewhere');
-    expect(await walksOn(b)).toHaveLength(1);
-
-    await b.features.sync[answer]();
-    await sync(b, a);
-    expect(pauseOf(b)).toBeUndefined();
-    for (const phone of [a, b]) expect(await walksOn(phone)).toHaveLength(left);
-  });
-});
-
-test('a download that never ends holds up neither recording nor turning sync off', async () => {
-  const { a, files } = await twoPhones();
-  await a.importWalk();
-  await sync(a);
-  const cloud = { ...memoryCloud(), read: () => new Promise(() => {}) };
-  for (const file of files) cloud.files.set(...file);
-  const { features } = await createTestWalker({ cloud });
-  await features.sync.setEnabled(true);
-  await expect.poll(() => features.sync.progress.get().total).toBe(1);
-
-  await features.recorder.start();
-  await features.recorder.finish();
-  await features.sync.setEnabled(false);
-  expect(features.sync.progress.get().status).toBe('cancelled');
 });
