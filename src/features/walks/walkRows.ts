@@ -14,7 +14,6 @@ type WalkRow = Omit<Walk, JsonColumn | 'state' | 'countVehicle'> &
 
 export interface WalkQuery {
   dates?: DateRange;
-  importId?: string;
   /** The last walk of the previous page. */
   before?: Pick<Walk, 'id' | 'startedAt'>;
   limit?: number;
@@ -66,9 +65,8 @@ export async function readWalk(sql: Sql, id: string) {
   return (await select(sql, 'WHERE id = ?', [id]))[0] ?? null;
 }
 
-export function listWalks(sql: Sql, { dates, importId, before, limit = -1 }: WalkQuery) {
+export function listWalks(sql: Sql, { dates, before, limit = -1 }: WalkQuery) {
   const conditions: [string, ...SqlValue[]][] = [['TRUE']];
-  if (importId) conditions.push(['importId = ?', importId]);
   if (before) conditions.push(['(startedAt, id) < (?, ?)', before.startedAt, before.id]);
   if (dates) {
     // The range of starts lets one index both find and order a page; `+` keeps the other out of it.
