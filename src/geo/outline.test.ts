@@ -10,7 +10,7 @@ import { seededRandom, shifted } from '../../dev/stand-ins/gpsNoise';
 import { cellId } from './cell';
 import { wrapLon } from './coordinates';
 import { createCoverage } from './coverage';
-import { maskToWrite } from './masks';
+import { ALL_FOG, areaM2, maskToWrite, without } from './masks';
 import { latToY, lonToX, viewportOf, xToLon, yToLat } from './mercator';
 import { outline, tileZoomFor } from './outline';
 import { circleMasks, uncover } from './uncover';
@@ -154,11 +154,17 @@ test('a missed street between walked ones still shows at zoom 13', () => {
   for (const eastM of walked) expect(fogged(shifted(BERLIN, eastM + 45, 250))).toBe(true);
 });
 
-test('a circle can be fogged again, and the cleared area follows', () => {
+test('a ring has its true area, and leaves its middle fogged', () => {
+  const middle = circleMasks(BERLIN, 200);
+  const ring = new Map(
+    [...circleMasks(BERLIN, 400)].map(([cell, mask]) => [
+      cell,
+      without(mask, middle.get(cell) ?? ALL_FOG),
+    ]),
+  );
   const coverage = createCoverage();
-  coverage.add(circleMasks(BERLIN, 400));
-  coverage.subtract(circleMasks(BERLIN, 200));
-  expect(coverage.clearedM2() / (Math.PI * (400 ** 2 - 200 ** 2))).toBeCloseTo(1, 2);
+  coverage.add(ring);
+  expect(areaM2(ring) / (Math.PI * (400 ** 2 - 200 ** 2))).toBeCloseTo(1, 2);
   const fogged = foggedIn(coverage.outline(phoneViewport(BERLIN, 12))[0]);
   expect([0, 300, 500].map((m) => fogged(shifted(BERLIN, m, 0)))).toEqual([true, false, true]);
 });

@@ -1,5 +1,5 @@
 import { CELL_ZOOM, cellId, cellX, cellY, type CellId, type Mask, type Masks } from './cell';
-import { ALL_FOG, emptyMask, sameMask, union, without } from './masks';
+import { ALL_FOG, emptyMask, sameMask, union } from './masks';
 import { latToY } from './mercator';
 
 /** Tiles of every zoom are numbered as cells are, and are 32 × 32 pixels each. */
@@ -12,10 +12,9 @@ export interface Shelf {
 }
 
 /** Tiles that it doesn't hold are read from `beneath`. */
-export function memoryShelf(beneath?: TileOf): Shelf & { cells: Masks } {
+export function memoryShelf(beneath?: TileOf): Shelf {
   const zooms = Array.from({ length: CELL_ZOOM + 1 }, () => new Map<CellId, Mask>());
   return {
-    cells: zooms[CELL_ZOOM]!,
     get: (zoom, tile) => zooms[zoom]!.get(tile) ?? beneath?.(zoom, tile),
     set: (zoom, tile, mask) => void zooms[zoom]!.set(tile, mask),
   };
@@ -102,7 +101,6 @@ export function createPyramid(shelf: Shelf) {
 
   return {
     add: changeBy(union),
-    subtract: changeBy(without),
     replace: changeBy((_, mask) => mask),
     settle,
     tile,
