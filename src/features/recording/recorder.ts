@@ -101,6 +101,8 @@ export function createRecorder(deps: Deps): Recorder {
   let stopUpkeep: (() => void) | undefined;
 
   const now = () => Math.round(clock.now());
+  /** A flat battery can leave the clock behind the walk that it interrupted. */
+  const latestTime = () => Math.max(now(), current ? lastPressAt(current.session) : 0);
 
   const enqueue = <T>(task: () => Promise<T>) => queue(() => followClock().then(task));
 
@@ -311,13 +313,11 @@ export function createRecorder(deps: Deps): Recorder {
         const { distanceM } = trackOf(routeOf(current.session, await journal.fixes(), now()));
         return { ...walk, distanceM: Math.max(walk.distanceM, distanceM) };
       }),
-    finish: ({ at, endWhereStopped, complete = (route: Route) => route } = {}) =>
+    finish: ({ at = latestTime(), endWhereStopped, complete = (route: Route) => route } = {}) =>
       inTurn(async () => {
         if (!current) throw new Error('No walk is being recorded.');
         const { session, progress } = current;
-        // A flat battery can leave the clock behind the walk that it interrupted.
-        const end = at ?? Math.max(now(), lastPressAt(session));
-        const until = endWhereStopped ? Math.min(end, progress.movedAt() ?? end) : end;
+        const until = endWhereStopped ? Math.min(at, progress.movedAt() ?? at) : at;
         const route = complete(routeOf(session, await journal.fixes(), until));
         const walk = await db.transaction(async (tx) => {
           await journal.clear(tx);
