@@ -70,6 +70,27 @@ describe('Delete all data', () => {
   });
 
   test.each([
+    ['before', 'DELETE FROM "walks"', 1],
+    ['after', 'VACUUM', 0],
+  ])(
+    'everywhere, if killed %s it commits, is all or nothing and leaves sync on',
+    async (_, write, left) => {
+      const { a, records } = await twoPhones();
+      await a.importWalk();
+      await sync(a);
+      a.faults.beforeWrite = ({ what }) => what.startsWith(write) && a.kill();
+      await a.untilKilled(a.features.sync.eraseEverywhere());
+      expect(a.isAlive()).toBe(false);
+
+      delete a.faults.beforeWrite;
+      await a.relaunch();
+      expect(a.features.settings.get().syncEnabled).toBe(true);
+      expect(await walksOn(a)).toHaveLength(left);
+      expect(records().filter(({ kind }) => kind === 'walk')).toHaveLength(left);
+    },
+  );
+
+  test.each([
     ['rejoin', 1],
     ['followErasure', 0],
   ])('reaches iCloud once online, and another phone stops and asks (%s)', async (answer, left) => {

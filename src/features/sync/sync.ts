@@ -8,7 +8,14 @@ import type { Eraser } from '../settings/eraser';
 import type { Settings } from '../settings/settings';
 import { forgetFile, knownFiles } from './cloudFiles';
 import { exchange, type Backlog } from './exchange';
-import { cloudOf, enterEra, MEMBERSHIP_MARK, readMembership, saveMembership } from './membership';
+import {
+  cloudOf,
+  enterEra,
+  MEMBERSHIP_MARK,
+  readMembership,
+  saveMembership,
+  type Membership,
+} from './membership';
 import type { MergeDeps } from './merge';
 
 /** Long enough for a walk and its steps, weather and badges to go up in one file. */
@@ -55,7 +62,9 @@ export function createSync(deps: Deps): Sync {
   const outcome = createLive<SyncOutcome | null>(null);
   const lastSyncAt = createLive<number | null>(null);
   const job = createJob<SyncOutcome | null>();
-  const enabled = () => settings.get().syncEnabled;
+  /** During an erasure that sync outlasts. Not the setting, which a kill would leave off. */
+  let halted = false;
+  const enabled = () => settings.get().syncEnabled && !halted;
   let stopGathering: (() => void) | null = null;
 
   async function visit(work: Work): Promise<SyncOutcome | null> {
@@ -101,11 +110,25 @@ export function createSync(deps: Deps): Sync {
     stopGathering ??= clock.after(GATHER_MS, chore.nudge);
   }
 
-  async function setEnabled(on: boolean) {
-    settings.update({ syncEnabled: on });
-    if (on) return chore.nudge();
+  async function stop() {
     await job.cancel();
     outcome.set(null);
+  }
+
+  async function setEnabled(on: boolean) {
+    settings.update({ syncEnabled: on });
+    if (on) chore.nudge();
+    else await stop();
+  }
+
+  async function eraseAndGoOn(membership: Membership | null) {
+    halted = true;
+    try {
+      await eraser.eraseAll((tx) => saveMembership(tx, membership));
+    } finally {
+      halted = false;
+      chore.nudge();
+    }
   }
 
   if (cloudStore) {
@@ -117,7 +140,10 @@ export function createSync(deps: Deps): Sync {
     chore.nudge();
   }
   // Sync stops, or the iCloud copy would come straight back. That copy can still be deleted later.
-  eraser.register({ stop: () => setEnabled(false), sparedMark: MEMBERSHIP_MARK });
+  eraser.register({
+    stop: () => (halted ? stop() : setEnabled(false)),
+    sparedMark: MEMBERSHIP_MARK,
+  });
 
   return {
     available: cloudStore !== undefined,
@@ -135,21 +161,11 @@ export function createSync(deps: Deps): Sync {
       outcome.set(null);
       chore.nudge();
     },
-    async followErasure() {
-      await eraser.eraseAll((tx) => saveMembership(tx, null));
-      await setEnabled(true);
-    },
+    followErasure: () => eraseAndGoOn(null),
     hasCloudCopy: async () => (await readMembership(db)) !== null,
     async eraseEverywhere() {
-      const [syncEnabled, member] = [enabled(), await readMembership(db)];
-      try {
-        await eraser.eraseAll((tx) =>
-          saveMembership(tx, member && { ...member, lastSyncAt: null, erasure: 'due' }),
-        );
-      } finally {
-        settings.update({ syncEnabled });
-        chore.nudge();
-      }
+      const member = await readMembership(db);
+      await eraseAndGoOn(member && { ...member, lastSyncAt: null, erasure: 'due' });
     },
   };
 }
