@@ -7,7 +7,7 @@ import {
   type Workout,
   type WorkoutQuery,
 } from '../../src/services/healthStore';
-import { dateIn } from '../../src/time/localDate';
+import { todayOn } from '../../src/time/localDate';
 import { withoutGaps } from '../../src/time/ranges';
 import { createFootsteps, shareIn, STRIDE_M } from './health/footsteps';
 import {
@@ -169,7 +169,7 @@ export function healthStoreStandIn(world: World) {
 
   /** Adds a walk for each of the days before today that no earlier call reached back to. */
   function loadDays(days: number, { lifelike = false } = {}) {
-    const today = dayOf(Date.parse(dateIn(clock.timeZone(), clock.now())));
+    const today = dayOf(Date.parse(todayOn(clock)));
     const oldest = Math.min(today, ...histories.get().map((loaded) => loaded.today - loaded.days));
     const missing = oldest - (today - days);
     if (missing <= 0) return;
@@ -195,7 +195,7 @@ export function healthStoreStandIn(world: World) {
     loadDays,
     /** Reaches back to this date last year, leap day or not. */
     loadYear() {
-      const today = new Date(dateIn(clock.timeZone(), clock.now()));
+      const today = new Date(todayOn(clock));
       loadDays(dayOf(today.getTime()) - dayOf(today.setUTCFullYear(today.getUTCFullYear() - 1)), {
         lifelike: true,
       });

@@ -1,4 +1,5 @@
 import { createLive, type Live } from './live';
+import { sleep } from './sleep';
 
 const SLICE_MS = 12;
 
@@ -33,7 +34,7 @@ export function createPacer() {
   let sliceStart = performance.now();
   return async () => {
     if (performance.now() - sliceStart < SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await sleep(0);
     sliceStart = performance.now();
   };
 }

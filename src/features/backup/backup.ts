@@ -3,7 +3,7 @@ import type { Files, FileSource } from '../../services/files';
 import type { SharedFile, ShareSheet } from '../../services/shareSheet';
 import type { DatabaseFile } from '../../services/sql';
 import type { Clock } from '../../services/system';
-import { dateIn } from '../../time/localDate';
+import { todayOn } from '../../time/localDate';
 import type { Eraser } from '../settings/eraser';
 import type { MergeDeps } from '../sync/merge';
 import { readBatches } from '../sync/outgoing';
@@ -28,7 +28,7 @@ export function createBackup(deps: Deps) {
   eraser.register({ stop: () => Promise.all([creating.cancel(), restoring.cancel()]) });
 
   async function write(work: Work) {
-    const name = `Walks ${dateIn(clock.timeZone(), clock.now())}.walkbackup`;
+    const name = `Walks ${todayOn(clock)}.walkbackup`;
     const writer = await files.create('cache', name);
     try {
       const backup = await beginBackup(writer);

@@ -7,7 +7,7 @@ import type { Changes } from '../../live/changes';
 import { createPacer } from '../../live/job';
 import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
-import { dateIn } from '../../time/localDate';
+import { todayOn } from '../../time/localDate';
 import type { Pro } from '../pro/pro';
 import type { WalkStore } from '../walks/walkStore';
 import type { Weather } from '../weather/weather';
@@ -192,7 +192,7 @@ export function createBadges({
   return {
     async all(): Promise<Badge[]> {
       const [tally, awards] = [await readTally(db), await readAwards(db)];
-      const streak = currentStreak(tally, dateIn(clock.timeZone(), clock.now()));
+      const streak = currentStreak(tally, todayOn(clock));
       // A broken streak is no progress towards the next.
       const figures = { ...tally.figures, longestStreak: streak };
       return BADGES.map((rule) => ({

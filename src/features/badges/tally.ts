@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS, type LocalDate } from '../../time/localDate';
+import { addDays, localTime, type LocalDate } from '../../time/localDate';
 import type { Walk } from '../walks/walk';
 import { BADGES, type BadgeCode } from './badgeTable';
 import { NO_FIGURES, type Figures } from './figures';
@@ -70,7 +70,7 @@ const including = (list: string[], item: string | null) =>
 export function withWalk(tally: Tally, walk: TalliedWalk): Tally {
   const townKeys = including(tally.townKeys, walk.regionKey);
   const latestDates = including(tally.latestDates, walk.localDate);
-  const hour = new Date(walk.startedAt + walk.utcOffsetMin * MINUTE_MS).getUTCHours();
+  const hour = localTime(walk.startedAt, walk.utcOffsetMin).getUTCHours();
   const before = tally.figures;
   const figures: Figures = {
     walks: before.walks + 1,

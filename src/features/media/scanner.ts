@@ -1,6 +1,7 @@
 import type { Database, Transaction } from '../../db/database';
 import type { Background } from '../../live/background';
 import type { Live } from '../../live/live';
+import { sleep } from '../../live/sleep';
 import { canSeePhotos, type PhotoAccess, type PhotoLibrary } from '../../services/photoLibrary';
 import type { Lifecycle } from '../../services/system';
 import { MINUTE_MS } from '../../time/localDate';
@@ -95,7 +96,7 @@ export function createScanner(deps: Deps) {
       const size = await scanBatch(failed);
       if (size === BATCH) continue;
       if (!woken) return;
-      if (size > 0) await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
+      if (size > 0) await sleep(GATHER_MS);
     }
   }
 

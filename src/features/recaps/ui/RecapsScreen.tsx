@@ -8,7 +8,8 @@ import { Segmented } from '../../../design/Segmented';
 import { Empty, Failure } from '../../../design/States';
 import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
-import { dateIn } from '../../../time/localDate';
+import { sleep } from '../../../live/sleep';
+import { todayOn } from '../../../time/localDate';
 import { useFeatures, useLive, useStored } from '../../../useFeatures';
 import { ProGate } from '../../pro/ui/ProGate';
 import { PORTRAIT } from '../../sharing/ui/drawing/sheet';
@@ -41,14 +42,14 @@ function inRealTime(show: () => void, pause: () => Promise<void>) {
   return async (moved: boolean) => {
     if (moved) show();
     due = Math.max(due + 1000 / VIDEO.fps, performance.now());
-    await new Promise((resolve) => setTimeout(resolve, due - performance.now()));
+    await sleep(due - performance.now());
     await pause();
   };
 }
 
 function Recaps() {
   const { recaps, sharing, clock, fallbackTypesetter } = useFeatures();
-  const today = dateIn(clock.timeZone(), clock.now());
+  const today = todayOn(clock);
   const latest = useLatestWalk();
   const [period, setPeriod] = useState<RecapPeriod>('month');
   const [format, setFormat] = useState<RecapFormat>('poster');
