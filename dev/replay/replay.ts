@@ -1,8 +1,8 @@
 import { REFUSALS, tickedAtFirst, type Offer } from '../../src/features/file-import/preview';
-import { pointCount } from '../../src/features/file-import/formats/recording';
 import { scan, type Skipped } from '../../src/features/file-import/scan';
 import type { Walk } from '../../src/features/walks/walk';
 import { areaM2 } from '../../src/geo/masks';
+import { pointCount } from '../../src/geo/route';
 import type { Files, FileSource } from '../../src/services/files';
 import { createNodePhone, type NodePhone } from '../stand-ins/node/phone';
 

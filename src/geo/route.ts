@@ -32,3 +32,24 @@ export interface Track {
   /** Distance at vehicle speed, whether or not the user chose to count it. */
   vehicleM: number;
 }
+
+export function spanOf(route: Route): TimeRange {
+  const startedAt = route[0]?.startedAt ?? 0;
+  return { startedAt, endedAt: route.reduce((t, { endedAt }) => Math.max(t, endedAt), startedAt) };
+}
+
+export const pointCount = (route: Route) => route.reduce((sum, { fixes }) => sum + fixes.length, 0);
+
+export const fixesOf = (route: Route) => route.flatMap(({ fixes }) => fixes);
+
+export const firstFix = (route: Route) => route.find(({ fixes }) => fixes.length > 0)?.fixes[0];
+
+/** Both ends are included. */
+export const fixesDuring = (fixes: readonly Fix[], { startedAt, endedAt }: TimeRange) =>
+  fixes.filter(({ t }) => t >= startedAt && t <= endedAt);
+
+export function nearestInTime(fixes: readonly Fix[], t: number): Fix | undefined {
+  let nearest = fixes[0];
+  for (const fix of fixes) if (Math.abs(fix.t - t) < Math.abs(nearest!.t - t)) nearest = fix;
+  return nearest;
+}

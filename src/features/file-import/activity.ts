@@ -1,8 +1,8 @@
 import { greatCircleM } from '../../geo/sphere';
-import type { Route } from '../../geo/route';
+import { pointCount, type Route } from '../../geo/route';
 import { HOUR_MS } from '../../time/localDate';
 import { lengthMs } from '../../time/ranges';
-import { pointCount, type Recording } from './formats/recording';
+import type { Recording } from './formats/recording';
 
 /** A `log` is a whole day of a tracker left running, with some walking in it. */
 export type OnFoot = 'walk' | 'run' | 'log';

@@ -5,14 +5,13 @@ import { trackOf } from '../../geo/filter/filter';
 import { encodeMasks } from '../../geo/maskCodec';
 import { areaM2 } from '../../geo/masks';
 import { packRoute, storedRoute } from '../../geo/packedRoute';
-import type { Fix } from '../../geo/route';
+import { firstFix, spanOf, type Fix } from '../../geo/route';
 import { thumbnailOf } from '../../geo/thumbnail';
 import type { Work } from '../../live/job';
 import type { Files, FileSource } from '../../services/files';
 import { utcOffsetMin } from '../../time/localDate';
 import { packSeries, tidySeries } from '../heart-rate/series';
 import type { Towns } from '../towns/towns';
-import { spanOf } from '../walks/duplicates';
 import type { IncomingWalk, Walk } from '../walks/walk';
 import type { Refusal, WalkStore } from '../walks/walkStore';
 import { isOnFoot, kindOf, SKIP_REASONS, type OnFoot } from './activity';
@@ -108,7 +107,7 @@ async function previewWalk(
   if (!isOnFoot(kind)) return { file, reason: SKIP_REASONS[kind] };
   const { steps = 0, weather, exported } = recording;
   const heartRate = tidySeries(recording.heartRate);
-  const start = route.find(({ fixes }) => fixes.length > 0)!.fixes[0]!;
+  const start = firstFix(route)!;
   const details: FoundWalk['details'] = {
     id: idOf(start),
     ...exported,

@@ -1,5 +1,5 @@
 import { stableId } from '../../db/stableId';
-import type { Fix, Route, Track } from '../../geo/route';
+import { fixesDuring, type Fix, type Route, type Track } from '../../geo/route';
 import type { OutgoingWorkout, Workout } from '../../services/healthStore';
 import { lengthMs, withoutGaps } from '../../time/ranges';
 import type { Walk } from '../walks/walk';
@@ -13,7 +13,7 @@ export function routeOf(workout: Workout, fixes: readonly Fix[]): Route {
   return withoutGaps([workout], workout.pauses).map((stretch) => ({
     ...stretch,
     source: 'health',
-    fixes: fixes.filter(({ t }) => t >= stretch.startedAt && t <= stretch.endedAt),
+    fixes: fixesDuring(fixes, stretch),
   }));
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { stableId } from '../../db/stableId';
 import { pointSchema } from '../../geo/pointSchema';
-import type { Fix, TimeRange } from '../../geo/route';
+import { nearestInTime, type Fix, type TimeRange } from '../../geo/route';
 import type { LibraryAsset } from '../../services/photoLibrary';
 
 /** What syncs. The library's own id stays behind, because it differs between devices. */
@@ -27,14 +27,6 @@ export interface MediaItem extends StoredMedia {
 
 type Lines = readonly (readonly Fix[])[];
 
-function nearestInTime(lines: Lines, t: number): Fix | null {
-  let nearest: Fix | null = null;
-  for (const line of lines)
-    for (const fix of line)
-      if (!nearest || Math.abs(fix.t - t) < Math.abs(nearest.t - t)) nearest = fix;
-  return nearest;
-}
-
 /** Leaves out pictures of the screen, and whatever was taken in a part that the user cut. */
 export function attachable(assets: readonly LibraryAsset[], cuts: readonly TimeRange[]) {
   return assets.filter(
@@ -53,6 +45,7 @@ export function placeAssets(
   lines: Lines,
   known: readonly StoredMedia[] = [],
 ): MediaItem[] {
+  const fixes = lines.flat();
   const geotags = new Map(known.filter((item) => item.geotagged).map((item) => [item.id, item]));
   const burstSizes = new Map<string, number>();
   return assets.flatMap(({ ref, kind, takenAt, position }) => {
@@ -62,7 +55,7 @@ export function placeAssets(
     const id = stableId(`${moment} ${inBurst}`);
 
     const geotag = position ?? geotags.get(id);
-    const place = geotag ?? nearestInTime(lines, takenAt);
+    const place = geotag ?? nearestInTime(fixes, takenAt);
     if (!place) return [];
     const { lat, lon } = place;
     return { id, walkId, assetRef: ref, kind, takenAt, lat, lon, geotagged: !!geotag };

@@ -1,4 +1,4 @@
-import type { Fix, Route } from '../../geo/route';
+import { fixesDuring, type Fix, type Route } from '../../geo/route';
 import { MINUTE_MS } from '../../time/localDate';
 import type { ActiveWalk } from './activeWalk';
 
@@ -59,7 +59,7 @@ export function routeOf(session: Session, fixes: readonly Fix[], until: number):
     .map((stretch) => {
       const { startedAt } = stretch;
       const endedAt = Math.max(startedAt, Math.min(stretch.endedAt, until));
-      const within = fixes.filter(({ t }) => t >= startedAt && t <= endedAt);
+      const within = fixesDuring(fixes, { startedAt, endedAt });
       return { source: 'phone', startedAt, endedAt, fixes: within };
     });
 }

@@ -1,5 +1,12 @@
 import { getDistance } from 'geolib';
-import type { Fix, Route, TimeRange } from '../../geo/route';
+import {
+  fixesDuring,
+  fixesOf,
+  nearestInTime,
+  spanOf,
+  type Route,
+  type TimeRange,
+} from '../../geo/route';
 import type { Sql } from '../../services/sql';
 import type { Walk } from './walk';
 import { readRoute, walksDuring } from './walkRows';
@@ -17,23 +24,14 @@ const lengthMs = ({ startedAt, endedAt }: TimeRange) => endedAt - startedAt;
 const overlapMs = (a: TimeRange, b: TimeRange) =>
   Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt);
 
-export function spanOf(route: Route): TimeRange {
-  const startedAt = route[0]?.startedAt ?? 0;
-  return { startedAt, endedAt: route.reduce((t, { endedAt }) => Math.max(t, endedAt), startedAt) };
-}
-
-const nearestInTime = (fixes: readonly Fix[], t: number) =>
-  fixes.reduce((best, fix) => (Math.abs(fix.t - t) < Math.abs(best.t - t) ? fix : best));
-
 function keptTogether(a: Route, b: Route): boolean {
-  const { startedAt, endedAt } = spanOf(b);
-  const ours = a.flatMap(({ fixes }) => fixes).filter(({ t }) => t >= startedAt && t <= endedAt);
-  const theirs = b.flatMap(({ fixes }) => fixes);
+  const ours = fixesDuring(fixesOf(a), spanOf(b));
+  const theirs = fixesOf(b);
   if (theirs.length === 0) return false;
   const every = Math.ceil(ours.length / SAMPLES);
   const samples = ours.filter((_, index) => index % every === 0);
   const near = samples.filter((fix) => {
-    const other = nearestInTime(theirs, fix.t);
+    const other = nearestInTime(theirs, fix.t)!;
     return getDistance(fix, other) <= SAME_PLACE_M + Math.abs(other.t - fix.t) * WALKING_M_PER_MS;
   });
   return near.length > samples.length / 2;

@@ -2,14 +2,14 @@ import type { Database, Transaction } from '../../db/database';
 import { isDeleted, type Ledger } from '../../db/ledger';
 import { trackOf } from '../../geo/filter/filter';
 import { storedRoute } from '../../geo/packedRoute';
-import type { Route, TimeRange, Track } from '../../geo/route';
+import { firstFix, spanOf, type Route, type TimeRange, type Track } from '../../geo/route';
 import type { Background } from '../../live/background';
 import { createPacer } from '../../live/job';
 import type { Signal } from '../../live/signal';
 import type { Sql } from '../../services/sql';
 import type { Clock } from '../../services/system';
 import { utcOffsetMin, type DateRange } from '../../time/localDate';
-import { duplicatesOf, spanOf } from './duplicates';
+import { duplicatesOf } from './duplicates';
 import { spareIdsOf } from './spareWalks';
 import type { IncomingWalk, Walk, WalkMeasures } from './walk';
 import {
@@ -99,7 +99,7 @@ export function createWalkStore(deps: Deps): WalkStore {
   }
 
   async function offsetAtStart(route: Route) {
-    const start = route.find(({ fixes }) => fixes.length > 0)?.fixes[0];
+    const start = firstFix(route);
     const timeZone = start ? (await towns.at(start)).region.timeZone : clock.timeZone();
     return utcOffsetMin(timeZone, spanOf(route).startedAt);
   }

@@ -1,12 +1,12 @@
 import type { Database, Transaction } from '../../db/database';
 import { trackOf } from '../../geo/filter/filter';
-import type { Route } from '../../geo/route';
+import { spanOf, type Route } from '../../geo/route';
 import { createLive } from '../../live/live';
 import type { HeartRate } from '../heart-rate/heartRate';
 import { durationS, shortness, type ActiveWalk } from '../recording/activeWalk';
 import type { Recorder } from '../recording/recorder';
 import type { Steps } from '../steps/steps';
-import { duplicatesOf, spanOf } from '../walks/duplicates';
+import { duplicatesOf } from '../walks/duplicates';
 import type { Walk } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
 import { mergeRoute, watchRoute } from './mergeRoute';

@@ -1,6 +1,6 @@
 import { trackOf } from '../../geo/filter/filter';
 import { storedFixes } from '../../geo/packedRoute';
-import type { Route, Segment, TimeRange } from '../../geo/route';
+import { fixesDuring, type Route, type Segment, type TimeRange } from '../../geo/route';
 import type { Recording } from './messages';
 
 /** Two receivers never agree exactly, so the other one takes over only if it saw clearly more. */
@@ -10,7 +10,7 @@ function within(route: Route, range: TimeRange): Route {
   return route.flatMap((segment) => {
     const startedAt = Math.max(segment.startedAt, range.startedAt);
     const endedAt = Math.min(segment.endedAt, range.endedAt);
-    const fixes = segment.fixes.filter(({ t }) => t >= startedAt && t <= endedAt);
+    const fixes = fixesDuring(segment.fixes, { startedAt, endedAt });
     return endedAt > startedAt ? [{ ...segment, startedAt, endedAt, fixes }] : [];
   });
 }

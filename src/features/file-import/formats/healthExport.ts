@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../../geo/route';
+import { fixesOf, type TimeRange } from '../../../geo/route';
 import { healthWeather } from '../../../services/healthWeather';
 import type { WeatherReading } from '../../../services/weatherProvider';
 import { formatCount } from '../../../text/format';
@@ -119,7 +119,7 @@ export function createHealthExport() {
   /** `pieces` are the tracks of the workout's route files. */
   function recordingOf(workout: ExportedWorkout, pieces: readonly Recording[]): Recording {
     const points = pieces
-      .flatMap(({ route }) => route.flatMap(({ fixes }) => fixes))
+      .flatMap(({ route }) => fixesOf(route))
       .sort((a, b) => a.t - b.t)
       .map(({ t, lat, lon, accuracyM, altitudeM }) => ({
         t,

@@ -50,8 +50,6 @@ export const blankPoint = (): Point => ({
 /** Monitors write 0 or 255 while they have no contact. */
 export const isHeartRate = (bpm: number) => bpm >= 1 && bpm <= MAX_BPM;
 
-export const pointCount = (route: Route) => route.reduce((sum, { fixes }) => sum + fixes.length, 0);
-
 export interface TimerEvent {
   t: number;
   running: boolean;
