@@ -1,4 +1,5 @@
 import type { Fix, TimeRange } from '../../geo/route';
+import { lengthMs } from '../../time/ranges';
 import type { WalkSource } from '../walks/walk';
 
 export interface ActiveWalk {
@@ -23,12 +24,12 @@ export interface ActiveWalk {
   storageFull: boolean;
 }
 
+/** When Start, Pause or Resume was last pressed. */
+export const lastPressAt = (walk: Pick<ActiveWalk, 'startedAt' | 'stretches' | 'resumedAt'>) =>
+  walk.resumedAt ?? walk.stretches.at(-1)?.endedAt ?? walk.startedAt;
+
 export function durationS(walk: ActiveWalk, now: number): number {
-  const endedMs = walk.stretches.reduce(
-    (sum, { startedAt, endedAt }) => sum + endedAt - startedAt,
-    0,
-  );
-  return Math.floor((endedMs + Math.max(0, now - (walk.resumedAt ?? now))) / 1000);
+  return Math.floor((lengthMs(walk.stretches) + Math.max(0, now - (walk.resumedAt ?? now))) / 1000);
 }
 
 /** `no-signal` lasted long enough that bad GPS is the likelier reason, so it may be saved. */

@@ -13,18 +13,10 @@ import type { Fog } from '../fog/fog';
 import type { Eraser } from '../settings/eraser';
 import type { Walk, WalkSource } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
-import type { ActiveWalk } from './activeWalk';
+import { lastPressAt, type ActiveWalk } from './activeWalk';
 import { createJournal, type SaveHook } from './journal';
 import { createProgress, type Progress } from './progress';
-import {
-  afterKill,
-  lastPressAt,
-  movedBack,
-  paused,
-  resumed,
-  routeOf,
-  type Session,
-} from './session';
+import { afterKill, movedBack, paused, resumed, routeOf, type Session } from './session';
 
 const OFFER_END_AFTER_MS = 10 * MINUTE_MS;
 /** How often a walk is looked after when no fix arrives, and a full disk is tried again. */

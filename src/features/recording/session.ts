@@ -1,6 +1,6 @@
 import { fixesDuring, type Fix, type Route } from '../../geo/route';
 import { MINUTE_MS } from '../../time/localDate';
-import type { ActiveWalk } from './activeWalk';
+import { lastPressAt, type ActiveWalk } from './activeWalk';
 
 /** A longer silence before a relaunch in the background is taken for a break, not for walking. */
 const MAX_DEAD_MS = 20 * MINUTE_MS;
@@ -12,10 +12,6 @@ export type Session = Pick<
 > & {
   utcOffsetMin: number;
 };
-
-/** When Start, Pause or Resume was last pressed. */
-export const lastPressAt = ({ resumedAt, stretches, startedAt }: Session) =>
-  resumedAt ?? stretches[stretches.length - 1]?.endedAt ?? startedAt;
 
 export function paused(session: Session, at: number): Session {
   const { resumedAt, stretches } = session;

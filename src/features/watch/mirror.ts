@@ -1,6 +1,6 @@
 import type { Clock } from '../../services/system';
 import type { WatchLink } from '../../services/watchLink';
-import { durationS, shortness, type ActiveWalk } from '../recording/activeWalk';
+import { durationS, lastPressAt, shortness, type ActiveWalk } from '../recording/activeWalk';
 import type { Recorder } from '../recording/recorder';
 import type { WalkStore } from '../walks/walkStore';
 import type { SharedWalk, SharedWalks } from './sharedWalks';
@@ -12,8 +12,6 @@ interface Deps {
   watchLink: WatchLink;
   shared: SharedWalks;
 }
-
-const pausedAt = (walk: ActiveWalk) => walk.stretches.at(-1)?.endedAt ?? walk.startedAt;
 
 /** Keeps the phone's recorder and the shared record of presses in step, in both directions. */
 export function createMirror({ clock, recorder, walks, watchLink, shared }: Deps) {
@@ -36,7 +34,7 @@ export function createMirror({ clock, recorder, walks, watchLink, shared }: Deps
         type: walk.state === 'paused' ? 'pause' : 'resume',
         walkId: walk.id,
         // It must outrank the press before it, even if the watch's clock runs ahead.
-        t: Math.max(walk.resumedAt ?? pausedAt(walk), open.pressedAt + 1),
+        t: Math.max(lastPressAt(walk), open.pressedAt + 1),
       });
     }
     seen = walk;
@@ -50,7 +48,7 @@ export function createMirror({ clock, recorder, walks, watchLink, shared }: Deps
 
   async function obey({ lastPress, pressedAt }: SharedWalk, walk: ActiveWalk) {
     if (lastPress === 'resume') {
-      if (walk.state === 'paused' && pressedAt > pausedAt(walk))
+      if (walk.state === 'paused' && pressedAt > lastPressAt(walk))
         await steer(recorder.resume(pressedAt));
       return;
     }
@@ -76,10 +74,10 @@ export function createMirror({ clock, recorder, walks, watchLink, shared }: Deps
 
     /** A reading proves that the watch kept recording through a kill that paused the phone. */
     async wakeIfRestored(walk: ActiveWalk, readAt: number) {
-      if (walk.state !== 'paused' || readAt <= pausedAt(walk)) return;
+      if (walk.state !== 'paused' || readAt <= lastPressAt(walk)) return;
       await notePhonePresses();
       if ((await shared.get(walk.id))?.lastPress === 'resume')
-        await steer(recorder.resume(pausedAt(walk)));
+        await steer(recorder.resume(lastPressAt(walk)));
     },
   };
 }
