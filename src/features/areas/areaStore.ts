@@ -1,4 +1,5 @@
 import { first, type Database, type Transaction } from '../../db/database';
+import { createHooks } from '../../db/hooks';
 import { readMark, writeMark } from '../../db/marks';
 import type { Changes } from '../../live/changes';
 import type { Clock, System } from '../../services/system';
@@ -34,15 +35,12 @@ export interface AreaStoreDeps {
   system: Pick<System, 'randomUuid'>;
 }
 
-/** Gets every named way of each tile that changed. A tile that is no longer kept has none. */
-type TilesHook = (
-  tx: Transaction,
-  tiles: ReadonlyMap<TileId, readonly NamedWay[]>,
-) => Promise<void>;
+/** Every named way of each tile that changed. A tile that is no longer kept has none. */
+type ChangedTiles = ReadonlyMap<TileId, readonly NamedWay[]>;
 
 /** The one writer of areas, and of the one download that may be unfinished. Its topic is 'areas'. */
 export function createAreaStore({ db, changes, clock, system }: AreaStoreDeps) {
-  const hooks: TilesHook[] = [];
+  const hooks = createHooks<ChangedTiles>();
 
   const write = (work: (tx: Transaction) => Promise<unknown>) =>
     db.transaction(async (tx) => {
@@ -50,10 +48,10 @@ export function createAreaStore({ db, changes, clock, system }: AreaStoreDeps) {
       tx.afterCommit(() => changes.emit('areas'));
     });
 
-  const tilesChanged: TilesHook = async (tx, tiles) => {
-    for (const hook of hooks) await hook(tx, tiles);
+  async function tilesChanged(tx: Transaction, tiles: ChangedTiles) {
+    await hooks.run(tx, tiles);
     await writeMark(tx, REVISION, system.randomUuid());
-  };
+  }
 
   async function restart(tx: Transaction, pending: Pending | null) {
     await tx.run('DELETE FROM pendingTiles');
@@ -62,7 +60,7 @@ export function createAreaStore({ db, changes, clock, system }: AreaStoreDeps) {
 
   return {
     /** Runs inside the transaction that stores or removes an area. */
-    onTiles: (hook: TilesHook) => void hooks.push(hook),
+    onTiles: hooks.add,
 
     /** Differs after every download, refresh and removal. */
     revision: async () => (await readMark<string>(db, REVISION)) ?? '',

@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '../../db/database';
+import { createHooks } from '../../db/hooks';
 import { insertRows } from '../../db/insertRows';
 import { readMark, writeMark } from '../../db/marks';
 import type { Fix } from '../../geo/route';
@@ -6,11 +7,9 @@ import type { Session } from './session';
 
 const MARK = 'activeWalk';
 
-export type SaveHook = (tx: Transaction) => Promise<void>;
-
 /** The active walk on disk. What the disk refuses stays in memory, and goes with the next save. */
 export function createJournal(db: Database) {
-  const hooks: SaveHook[] = [];
+  const hooks = createHooks();
   let unsavedFixes: Fix[] = [];
   let unsavedSession: Session | null = null;
   let savedAreReplaced = false;
@@ -29,13 +28,13 @@ export function createJournal(db: Database) {
       unsavedFixes.map((fix) => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
       (values) => `INSERT OR IGNORE INTO activeFixes (t, lat, lon, accuracyM, altitudeM) ${values}`,
     );
-    for (const hook of hooks) await hook(tx);
+    await hooks.run(tx);
     tx.afterCommit(dropUnsaved);
   }
 
   return {
     dropUnsaved,
-    onSave: (hook: SaveHook) => void hooks.push(hook),
+    onSave: hooks.add,
     session: () => readMark<Session>(db, MARK),
     /** Unlike a later change, a start that the disk refuses is no start. */
     begin: (session: Session) => writeMark(db, MARK, session),

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import type { Hook } from '../../db/hooks';
 import { trackOf } from '../../geo/filter/filter';
 import { storedFixes } from '../../geo/packedRoute';
 import type { Fix, Route } from '../../geo/route';
@@ -14,7 +15,7 @@ import type { Eraser } from '../settings/eraser';
 import type { Walk, WalkSource } from '../walks/walk';
 import type { WalkStore } from '../walks/walkStore';
 import { lastPressAt, type ActiveWalk } from './activeWalk';
-import { createJournal, type SaveHook } from './journal';
+import { createJournal } from './journal';
 import { createProgress, type Progress } from './progress';
 import { afterKill, movedBack, paused, resumed, routeOf, type Session } from './session';
 
@@ -43,7 +44,7 @@ export interface Recorder {
   /** Stored fixes that the filter trusts as the walker's position on foot, while recording. */
   moved: Signal<{ walkId: string; fixes: readonly Fix[] }>;
   /** Runs inside the transaction that stores each batch, since a batch may cost only one. */
-  onSave(hook: SaveHook): void;
+  onSave(hook: Hook<void>): void;
   /** Does nothing during a walk. Rejects if GPS won't start, unless the watch is recording too. */
   start(options?: { id?: string; source?: WalkSource; at?: number }): Promise<void>;
   pause(at?: number): Promise<void>;

@@ -1,13 +1,15 @@
 import type { Transaction } from '../../db/database';
+import type { Hook } from '../../db/hooks';
 import { createLive, type Live } from '../../live/live';
 import type { Unsubscribe } from '../../live/signal';
 import type { HealthStore } from '../../services/healthStore';
 import type { MotionAccess, Pedometer } from '../../services/pedometer';
 import type { Lifecycle, System } from '../../services/system';
+import type { Walk } from '../walks/walk';
 import { createDailySteps, type DailyStepsDeps, type DaySteps } from './dailySteps';
 import { createLiveSteps, type LiveStepsDeps } from './liveSteps';
 import { stepSources } from './stepSources';
-import { createWalkSteps, type CountHook, type WalkStepsDeps } from './walkSteps';
+import { createWalkSteps, type WalkStepsDeps } from './walkSteps';
 
 export interface Steps {
   /** Null until the system has answered. Read again on each return to the foreground. */
@@ -31,7 +33,7 @@ export interface Steps {
   /** Resolves once every finished walk has the steps that can be known now. */
   countWalks(): Promise<void>;
   /** Runs inside the transaction that changes a finished walk's steps. */
-  onCount(hook: CountHook): void;
+  onCount(hook: Hook<Walk['id']>): void;
 }
 
 interface Deps extends DailyStepsDeps, LiveStepsDeps, WalkStepsDeps {

@@ -1,4 +1,5 @@
 import { first, type Database, type Transaction } from '../../db/database';
+import { createHooks } from '../../db/hooks';
 import type { TimeRange } from '../../geo/route';
 import type { Background } from '../../live/background';
 import { createChore } from '../../live/chore';
@@ -7,8 +8,6 @@ import { DAY_MS } from '../../time/localDate';
 import { withoutGaps } from '../../time/ranges';
 import type { WalkStore } from '../walks/walkStore';
 import type { StepSources } from './stepSources';
-
-export type CountHook = (tx: Transaction, walkId: string) => Promise<void>;
 
 export interface WalkStepsDeps {
   db: Database;
@@ -22,12 +21,12 @@ export function createWalkSteps(
   { db, background, clock, walks }: WalkStepsDeps,
   sources: StepSources,
 ) {
-  const hooks: CountHook[] = [];
+  const hooks = createHooks<string>();
 
   async function setSteps(tx: Transaction, walkId: string, steps: number) {
     if ((await walks.get(walkId, tx))?.steps === steps) return;
     await walks.setMeasures(tx, walkId, { steps });
-    for (const hook of hooks) await hook(tx, walkId);
+    await hooks.run(tx, walkId);
   }
 
   async function markDue(tx: Transaction, walkId: string) {
@@ -84,7 +83,7 @@ export function createWalkSteps(
   return {
     countDue,
     markDue,
-    onCount: (hook: CountHook) => void hooks.push(hook),
+    onCount: hooks.add,
     async saveWatchCount(tx: Transaction, walkId: string, steps: number) {
       // A watch that may not read steps reports none.
       if (steps <= 0) return;

@@ -1,4 +1,5 @@
 import { first, type Database, type Transaction } from '../../db/database';
+import { createHooks } from '../../db/hooks';
 import { trackOf } from '../../geo/filter/filter';
 import type { Background } from '../../live/background';
 import type { Changes } from '../../live/changes';
@@ -18,11 +19,9 @@ export interface NewGroundDeps {
   fog: Fog;
 }
 
-type Hook = (tx: Transaction, walk: Walk) => Promise<void>;
-
 /** Measures a walk's new ground again after what came before it has changed. */
 export function createNewGroundUpdates({ db, changes, background, fog }: NewGroundDeps) {
-  const hooks: Hook[] = [];
+  const hooks = createHooks<Walk>();
 
   async function measure(tx: Transaction, id: string) {
     const walk = await readWalk(tx, id);
@@ -32,7 +31,7 @@ export function createNewGroundUpdates({ db, changes, background, fog }: NewGrou
     if (newGroundM === walk.newGroundM && newCells === walk.newCells) return;
     await updateWalk(tx, id, { newGroundM, newCells });
     tx.afterCommit(() => changes.emit('walks'));
-    for (const hook of hooks) await hook(tx, { ...walk, newGroundM, newCells });
+    await hooks.run(tx, { ...walk, newGroundM, newCells });
   }
 
   const nextOutdated = () =>
@@ -51,7 +50,7 @@ export function createNewGroundUpdates({ db, changes, background, fog }: NewGrou
   catchUp.nudge();
 
   return {
-    onNewGround: (hook: Hook) => void hooks.push(hook),
+    onNewGround: hooks.add,
     async remeasureNewGround(tx: Transaction, ids: readonly string[]) {
       if (ids.length <= MAX_AT_ONCE) {
         for (const id of ids) await measure(tx, id);

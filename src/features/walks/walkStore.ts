@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '../../db/database';
+import type { Hook } from '../../db/hooks';
 import { isDeleted, type Ledger } from '../../db/ledger';
 import { trackOf } from '../../geo/filter/filter';
 import { storedRoute } from '../../geo/packedRoute';
@@ -68,9 +69,9 @@ export interface WalkStore {
   delete(id: string, options?: { alone: boolean }): Promise<void>;
 
   /** Runs inside the transaction of each change, for rows that must commit with it. */
-  onWrite(hook: (tx: Transaction, event: WalkEvent) => Promise<void>): void;
+  onWrite(hook: Hook<WalkEvent>): void;
   /** Likewise, for a walk whose new ground changed because another walk or a layer did. */
-  onNewGround(hook: (tx: Transaction, walk: Walk) => Promise<void>): void;
+  onNewGround(hook: Hook<Walk>): void;
   /** The events of `onWrite`, once committed. */
   events: Signal<WalkEvent>;
 }

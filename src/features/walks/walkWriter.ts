@@ -1,4 +1,5 @@
 import type { Transaction } from '../../db/database';
+import { createHooks } from '../../db/hooks';
 import { boundsOf } from '../../geo/coordinates';
 import { trackOf } from '../../geo/filter/filter';
 import { packRoute } from '../../geo/packedRoute';
@@ -36,8 +37,6 @@ export type WalkFacts = Pick<
   keyof typeof UNTOUCHED | 'id' | 'source' | 'utcOffsetMin' | 'importId' | 'createdAt' | 'updatedAt'
 >;
 
-type Hook = (tx: Transaction, event: WalkEvent) => Promise<void>;
-
 export interface WriterDeps extends NewGroundDeps {
   towns: Towns;
 }
@@ -49,14 +48,14 @@ export function createWalkWriter(deps: WriterDeps) {
   const { changes, towns, fog } = deps;
   const { remeasureNewGround, onNewGround } = createNewGroundUpdates(deps);
   const events = createSignal<WalkEvent>();
-  const writeHooks: Hook[] = [];
+  const writeHooks = createHooks<WalkEvent>();
 
   const notify = (tx: Transaction) => tx.afterCommit(() => changes.emit('walks'));
 
   async function announce(tx: Transaction, event: WalkEvent) {
     notify(tx);
     tx.afterCommit(() => events.emit(event));
-    for (const hook of writeHooks) await hook(tx, event);
+    await writeHooks.run(tx, event);
   }
 
   async function update(tx: Transaction, id: string, fields: Partial<Walk>) {
@@ -96,7 +95,7 @@ export function createWalkWriter(deps: WriterDeps) {
 
   return {
     events,
-    onWrite: (hook: Hook) => void writeHooks.push(hook),
+    onWrite: writeHooks.add,
     onNewGround,
     update,
     remeasureNewGround,
