@@ -2,6 +2,7 @@ import type * as ExpoLocation from 'expo-location';
 import type * as ExpoTaskManager from 'expo-task-manager';
 import type { Fix } from '../../geo/route';
 import type { LocationAccess, LocationSource } from '../../services/location';
+import { lateSubscription } from '../lateSubscription';
 
 /** The system remembers the task by this name across updates of the app. */
 const TASK = 'record-walk';
@@ -56,18 +57,11 @@ export function deviceLocation(
       if (os === 'ios') await library.requestBackgroundPermissionsAsync();
     },
     watch(listener) {
-      let stopped = false;
-      const subscription = library
-        .watchPositionAsync(
-          { accuracy: library.Accuracy.High, distanceInterval: 2, timeInterval: 1000 },
-          (location) => !stopped && isValid(location) && listener(toFix(location)),
-        )
-        // Access was withdrawn meanwhile, which the next look at it will show.
-        .catch(() => null);
-      return () => {
-        stopped = true;
-        void subscription.then((started) => started?.remove());
-      };
+      const options = { accuracy: library.Accuracy.High, distanceInterval: 2, timeInterval: 1000 };
+      return lateSubscription<ExpoLocation.LocationObject>(
+        (report) => library.watchPositionAsync(options, report),
+        (location) => isValid(location) && listener(toFix(location)),
+      );
     },
     deliverTo(receive) {
       tasks.defineTask<{ locations?: ExpoLocation.LocationObject[] } | null>(
