@@ -32,7 +32,7 @@ export const BADGES = [
   {
     code: 'ten-km',
     title: '10K',
-    criterion: 'Cover 10 km in one walk.',
+    criterion: 'Cover 10\u00a0km (6.2\u00a0mi) in one walk.',
     art: artwork.summit,
     needs: { figure: 'longestM', goal: 10_000, unit: 'distance' },
   },
@@ -88,7 +88,7 @@ export const BADGES = [
   {
     code: 'total-500-km',
     title: 'The long way',
-    criterion: 'Walk 500 km in all.',
+    criterion: 'Walk 500\u00a0km (311\u00a0mi) in all.',
     art: artwork.globe,
     needs: { figure: 'totalM', goal: 500_000, unit: 'distance' },
   },

@@ -6,7 +6,7 @@ import { Ring } from '../../../design/Ring';
 import { Text } from '../../../design/Text';
 import { space } from '../../../design/theme';
 import { Touchable } from '../../../design/Touchable';
-import { counted, formatCount, formatDistance } from '../../../text/format';
+import { formatCount, formatDistance } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
 import { useShown } from '../../map/ui/useShown';
 
@@ -20,7 +20,11 @@ export function StepsChip() {
   const distance = formatDistance(today.distanceM, units);
   return (
     <Touchable
-      aria-label={`Today: ${steps === null ? 'steps not counted' : counted(steps, 'step')}, ${distance}`}
+      aria-label={
+        steps === null
+          ? `Today, ${distance}, steps not counted`
+          : `Today’s steps and distance: ${formatCount(steps)}, ${distance}`
+      }
       onPress={() => router.navigate('/today')}
     >
       <Glass style={styles.chip}>
