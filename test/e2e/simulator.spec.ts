@@ -48,6 +48,9 @@ test('a click sends the walker along streets, and fog and route draw though ever
     expect(cleared).toBeGreaterThan(1);
     expect(cleared).toBeLessThan(20);
   }).toPass({ timeout: 20_000 });
+
+  await sim.run(({ services }) => services.location.noiseM.set(50));
+  await expect(app.getByText('Weak GPS signal')).toBeVisible();
 });
 
 test('the panel places the walker, plays a GPX file, switches to the online map and resets', async ({

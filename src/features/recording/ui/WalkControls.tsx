@@ -8,8 +8,10 @@ import { Stat, Stats } from '../../../design/Stat';
 import { Text } from '../../../design/Text';
 import { radius, space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
+import { MAX_ACCURACY_M } from '../../../geo/filter/filter';
 import { formatCount, formatDistance, formatStopwatch } from '../../../text/format';
 import { useFeatures, useLive } from '../../../useFeatures';
+import { useShown } from '../../map/ui/useShown';
 import { LiveBodyStats } from '../../watch/ui/LiveBodyStats';
 import { durationS, type ActiveWalk } from '../activeWalk';
 import { useFinish } from './useFinish';
@@ -26,18 +28,18 @@ function Stopwatch({ walk }: { walk: ActiveWalk }) {
   return <Stat label="Time" value={formatStopwatch(durationS(walk, clock.now()))} />;
 }
 
+function useStatus({ state, newGroundM }: ActiveWalk) {
+  const { settings, whereabouts } = useFeatures();
+  const { units } = useLive(settings);
+  const accuracyM = useShown(whereabouts.position)?.accuracyM ?? 0;
+  if (state === 'paused') return ['pause', 'info', 'Paused'] as const;
+  if (accuracyM > MAX_ACCURACY_M) return ['warning', 'info', 'Weak GPS signal'] as const;
+  if (newGroundM === 0) return ['walker', 'accent', 'Recording'] as const;
+  return ['sparkle', 'earned', `${formatDistance(newGroundM, units)} of new ground`] as const;
+}
+
 function Status({ walk }: { walk: ActiveWalk }) {
-  const { units } = useLive(useFeatures().settings);
-  const [icon, color, words] =
-    walk.state === 'paused'
-      ? (['pause', 'info', 'Paused'] as const)
-      : walk.newGroundM > 0
-        ? ([
-            'sparkle',
-            'earned',
-            `${formatDistance(walk.newGroundM, units)} of new ground`,
-          ] as const)
-        : (['walker', 'accent', 'Recording'] as const);
+  const [icon, color, words] = useStatus(walk);
   return (
     <View style={styles.row}>
       <Icon name={icon} color={color} size={18} />
