@@ -18,6 +18,6 @@ export function describeWeather({ tempC, condition, precipMm }: WeatherReading, 
     units === 'mi' ? `${Math.round(tempC * 1.8 + 32)}°F` : `${Math.round(tempC)}°C`;
   const fall =
     units === 'mi' ? `${(precipMm / INCH_MM).toFixed(2)} in` : `${precipMm.toFixed(1)} mm`;
-  const sky = [NAMES[condition], parseFloat(fall) > 0 && `${fall} an hour`].filter(Boolean);
+  const sky = [NAMES[condition], parseFloat(fall) > 0 && `${fall}/h`].filter(Boolean);
   return { temperature: temperature.replace('-', '−'), sky: sky.join(' · ') || 'Temperature' };
 }

@@ -85,10 +85,10 @@ test.each([undefined, { weatherAt: async () => null }])(
 );
 
 test('weather is worded in the user’s units', () => {
-  expect(describeWeather(RAIN, 'km')).toEqual({ temperature: '9°C', sky: 'Rain · 2.4 mm an hour' });
+  expect(describeWeather(RAIN, 'km')).toEqual({ temperature: '9°C', sky: 'Rain · 2.4 mm/h' });
   expect(describeWeather(RAIN, 'mi')).toEqual({
     temperature: '48°F',
-    sky: 'Rain · 0.09 in an hour',
+    sky: 'Rain · 0.09 in/h',
   });
   expect(describeWeather({ tempC: -0.2, condition: 'fog', precipMm: 0.01 }, 'km')).toEqual({
     temperature: '0°C',

@@ -17,7 +17,13 @@ export function BadgeStatus({ badge: { title, award, needs, progress } }: { badg
   const counting = useIsPro();
   const dayOf = useDayOf();
   if (award)
-    return <Text variant="label" color="earned" centred>{`Earned ${dayOf(award.earnedAt)}`}</Text>;
+    return (
+      <Text
+        variant="label"
+        color="earned"
+        centred
+      >{`Earned ${dayOf(award.earnedAt).replaceAll(' ', '\u00a0')}`}</Text>
+    );
   if (!counting || !('figure' in needs) || !needs.unit)
     return (
       <Text variant="label" color="secondary" centred>

@@ -10,7 +10,7 @@ export function ExportWalkRow({ walk }: { walk: Walk }) {
     <Row
       icon="file"
       title="Export as GPX"
-      detail="The whole recording, with nothing hidden"
+      detail="Shows where the walk starts and ends"
       onPress={share.run}
       disabled={share.busy}
     />

@@ -43,7 +43,9 @@ export function PictureOptions({ options, disabled }: { options: Options; disabl
         tone={showEverything ? 'earned' : 'accent'}
         title="Show everything"
         detail={
-          showEverything ? 'Anyone can see where you start.' : 'Starts and ends stay under fog.'
+          showEverything
+            ? 'On: anyone can see where you start.'
+            : 'Off: starts and ends stay under fog.'
         }
         on={showEverything}
         onChange={setShowEverything}
