@@ -1,26 +1,8 @@
-import { wrapLon, type LatLon } from '../../src/geo/coordinates';
-import { EARTH_RADIUS_M, RADIANS } from '../../src/geo/mercator';
+import type { LatLon } from '../../src/geo/coordinates';
+import { seededRandom } from './seededRandom';
+import { shifted } from './town/paths';
 
 const CORRELATION_MS = 30_000;
-
-/** Mulberry32: numbers in [0, 1) that repeat for a seed. */
-export function seededRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
-    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
-
-export function shifted({ lat, lon }: LatLon, eastM: number, northM: number): LatLon {
-  const degreeM = EARTH_RADIUS_M * RADIANS;
-  return {
-    lat: lat + northM / degreeM,
-    lon: wrapLon(lon + eastM / (degreeM * Math.cos(lat * RADIANS))),
-  };
-}
 
 /** GPS error wanders: each fix keeps most of the last one's. `noiseM` is its RMS length. */
 export function createGpsNoise(seed: number) {

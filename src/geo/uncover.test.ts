@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { computeDestinationPoint, getGreatCircleBearing } from 'geolib';
 import { expect, test } from 'vitest';
-import { shifted } from '../../dev/stand-ins/gpsNoise';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { cellX, cellY } from './cell';
 import { decodeMasks, encodeMasks } from './maskCodec';
 import { areaM2, isEmpty } from './masks';

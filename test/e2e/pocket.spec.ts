@@ -1,5 +1,5 @@
-import { shifted } from '../../dev/stand-ins/gpsNoise';
 import { HOME } from '../../dev/stand-ins/town/extent';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { fixesAlong } from '../../dev/stand-ins/town/streetWalks';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { shifted } from '../../dev/stand-ins/gpsNoise';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { DAY_MS } from '../../src/time/localDate';
 import { expect, expectAccessible, test } from './support/fixtures';
 import type { SimulatorDriver } from './support/simulator';

@@ -1,5 +1,5 @@
 import { HOME } from '../../dev/stand-ins/town/extent';
-import { shifted } from '../../dev/stand-ins/gpsNoise';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { clearedPercent } from './support/mapColours';
 

@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { createWalker, type Walker, type WalkerOptions } from '../../dev/stand-ins/node/walker';
 
-export { shifted } from '../../dev/stand-ins/gpsNoise';
+export { shifted } from '../../dev/stand-ins/town/paths';
 export * from '../../dev/stand-ins/node/paths';
 
 export type TestWalker = Walker;

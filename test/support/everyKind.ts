@@ -1,8 +1,8 @@
 import { importFiles } from '../../dev/replay/replay';
-import { shifted } from '../../dev/stand-ins/gpsNoise';
 import { HOME, straightRoute } from '../../dev/stand-ins/node/paths';
 import type { Walker } from '../../dev/stand-ins/node/walker';
 import { fogOfWorldTiles, zipBytes } from '../../dev/stand-ins/sampleFiles';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { latToY, lonToX } from '../../src/geo/mercator';
 import { PATCHES_ACROSS } from '../../src/geo/patch';

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { seededRandom, shifted } from '../../dev/stand-ins/gpsNoise';
 import { memoryCloud } from '../../dev/stand-ins/node/memoryCloud';
 import { HOME, recordedRoute, START_AT, straightRoute } from '../../dev/stand-ins/node/paths';
 import { createWalker, type Walker } from '../../dev/stand-ins/node/walker';
+import { seededRandom } from '../../dev/stand-ins/seededRandom';
+import { shifted } from '../../dev/stand-ins/town/paths';
 import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { uncover } from '../../src/geo/uncover';
 import { readWhole } from '../../src/services/files';

@@ -1,4 +1,4 @@
-import { seededRandom } from '../../stand-ins/gpsNoise';
+import { seededRandom } from '../../stand-ins/seededRandom';
 
 /** Zenith, horizon, sun, farthest ridge and nearest ridge. */
 const MOODS = [

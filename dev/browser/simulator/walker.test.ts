@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
-import { shifted } from '../../stand-ins/gpsNoise';
 import { memoryStore } from '../../stand-ins/node/memoryStore';
 import { HOME } from '../../stand-ins/town/extent';
-import { gapM, lengthOf } from '../../stand-ins/town/paths';
+import { gapM, lengthOf, shifted } from '../../stand-ins/town/paths';
 import { createClock } from './clock';
 import { createWalker, INSTANT } from './walker';
 

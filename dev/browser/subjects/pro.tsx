@@ -1,8 +1,8 @@
 import { aYearBefore } from '../../../src/features/on-this-day/onThisDay';
 import { dateIn, DAY_MS, MINUTE_MS } from '../../../src/time/localDate';
 import type { Plan } from '../../stand-ins/entitlements';
-import { shifted } from '../../stand-ins/gpsNoise';
 import { HOME, nearbyPaths, strollPath } from '../../stand-ins/town/demoTown';
+import { shifted } from '../../stand-ins/town/paths';
 import { browserBundledData } from '../bundledData';
 import { Button, Buttons, Choice, Note, Toggle } from '../panel/controls';
 import { addPastWalk } from '../simulator/outings';

@@ -1,10 +1,9 @@
 import { chunksOf } from '../../../src/features/file-import/formats/chunks';
 import { readGpx } from '../../../src/features/file-import/formats/gpx';
 import type { LatLon } from '../../../src/geo/coordinates';
-import { shifted } from '../../stand-ins/gpsNoise';
 import { HOME, strollPath } from '../../stand-ins/town/demoTown';
 import { isInTown, TOWN_NAME } from '../../stand-ins/town/extent';
-import { cutAt, gapM } from '../../stand-ins/town/paths';
+import { cutAt, gapM, shifted } from '../../stand-ins/town/paths';
 import { randomStreetPath } from '../../stand-ins/town/streetWalks';
 import {
   Button,

@@ -1,6 +1,6 @@
 import type { TimeRange } from '../../../src/geo/route';
 import { DAY_MS, HOUR_MS } from '../../../src/time/localDate';
-import { seededRandom } from '../gpsNoise';
+import { seededRandom } from '../seededRandom';
 import { remembered, type World } from '../world';
 
 export const STRIDE_M = 0.75;

@@ -3,7 +3,7 @@ import type { TimeRange } from '../../../src/geo/route';
 import type { HeartRateSample, Workout } from '../../../src/services/healthStore';
 import type { WeatherReading } from '../../../src/services/weatherProvider';
 import { DAY_MS, HOUR_MS } from '../../../src/time/localDate';
-import { seededRandom } from '../gpsNoise';
+import { seededRandom } from '../seededRandom';
 import { HOME, nearbyPaths } from '../town/demoTown';
 import { cutAt, lengthOf } from '../town/paths';
 import { fixesAlong, movedTo, randomStreetPath, WALKING_MPS } from '../town/streetWalks';

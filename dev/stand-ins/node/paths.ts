@@ -1,9 +1,8 @@
 import type { LatLon } from '../../../src/geo/coordinates';
 import { RADIANS } from '../../../src/geo/mercator';
 import type { Fix, Route, RouteSource } from '../../../src/geo/route';
-import { shifted } from '../gpsNoise';
 import { HOME } from '../town/extent';
-import { lengthOf } from '../town/paths';
+import { lengthOf, shifted } from '../town/paths';
 import * as gps from '../town/streetWalks';
 
 export { HOME };

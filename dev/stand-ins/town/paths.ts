@@ -1,16 +1,22 @@
 import { wrapLon, type LatLon } from '../../../src/geo/coordinates';
 import { between } from '../../../src/geo/legs';
-import { EARTH_RADIUS_M, RADIANS } from '../../../src/geo/mercator';
+import { DEGREE_M, RADIANS } from '../../../src/geo/mercator';
 
 export type Path = readonly LatLon[];
 
 /** How far `to` lies east and north of `from`, on a plane: good within a town. */
 export function offsetM(from: LatLon, to: LatLon): [eastM: number, northM: number] {
-  const degreeM = EARTH_RADIUS_M * RADIANS;
   return [
-    wrapLon(to.lon - from.lon) * degreeM * Math.cos(from.lat * RADIANS),
-    (to.lat - from.lat) * degreeM,
+    wrapLon(to.lon - from.lon) * DEGREE_M * Math.cos(from.lat * RADIANS),
+    (to.lat - from.lat) * DEGREE_M,
   ];
+}
+
+export function shifted({ lat, lon }: LatLon, eastM: number, northM: number): LatLon {
+  return {
+    lat: lat + northM / DEGREE_M,
+    lon: wrapLon(lon + eastM / (DEGREE_M * Math.cos(lat * RADIANS))),
+  };
 }
 
 export const gapM = (from: LatLon, to: LatLon) => Math.hypot(...offsetM(from, to));

@@ -1,9 +1,10 @@
 import type { LatLon } from '../../../src/geo/coordinates';
 import { between } from '../../../src/geo/legs';
 import type { Fix } from '../../../src/geo/route';
-import { createGpsNoise, seededRandom, shifted } from '../gpsNoise';
+import { createGpsNoise } from '../gpsNoise';
+import { seededRandom } from '../seededRandom';
 import { HOME, isInTown } from './extent';
-import { cutAt, gapM, lengthOf, offsetM, type Path } from './paths';
+import { cutAt, gapM, lengthOf, offsetM, shifted, type Path } from './paths';
 import { streetPath } from './streetGraph';
 
 export const WALKING_MPS = 1.4;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createGpsNoise, shifted } from '../../../dev/stand-ins/gpsNoise';
+import { createGpsNoise } from '../../../dev/stand-ins/gpsNoise';
+import { shifted } from '../../../dev/stand-ins/town/paths';
 import { greatCircleM } from '../sphere';
 import { createFilter, trackOf, uncut } from './filter';
 
