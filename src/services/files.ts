@@ -36,3 +36,11 @@ export async function readWhole(files: Files, uri: string) {
   const file = await files.open(uri);
   return file.read(0, file.size);
 }
+
+export function fileOf(name: string, bytes: Uint8Array): FileSource {
+  return {
+    name,
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}

@@ -3,10 +3,9 @@ import { HOME, straightRoute } from '../../dev/stand-ins/node/paths';
 import type { Walker } from '../../dev/stand-ins/node/walker';
 import { fogOfWorldTiles, zipBytes } from '../../dev/stand-ins/sampleFiles';
 import { shifted } from '../../dev/stand-ins/town/paths';
-import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { latToY, lonToX } from '../../src/geo/mercator';
 import { PATCHES_ACROSS } from '../../src/geo/patch';
-import { writeWhole } from '../../src/services/files';
+import { fileOf, writeWhole } from '../../src/services/files';
 
 /** Uses the app until it holds every kind of record, a spare copy, and a deleted walk and spot. */
 export async function makeEveryKind(walker: Walker) {

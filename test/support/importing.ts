@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
-import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { readFiles } from '../../dev/replay/replay';
 import { storedRoute } from '../../src/geo/packedRoute';
+import { fileOf } from '../../src/services/files';
 import { DAY_MS } from '../../src/time/localDate';
 import { fixesAlong, pathThrough, START_AT } from './createTestWalker';
 

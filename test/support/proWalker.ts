@@ -3,6 +3,7 @@ import { nodeBundledData } from '../../dev/stand-ins/node/bundledData';
 import type { WalkerOptions } from '../../dev/stand-ins/node/walker';
 import type { Plan } from '../../dev/stand-ins/entitlements';
 import type { Place } from '../../src/features/discoveries/place';
+import { fileOf } from '../../src/services/files';
 import { createTestWalker, type TestWalker } from './createTestWalker';
 
 export async function setPlan(walker: TestWalker, plan: Plan) {
@@ -19,9 +20,8 @@ export async function createProWalker(options?: WalkerOptions) {
 /** Bundles these places, as they are at each launch, beside the real towns. */
 export const bundling = (places: Place[]) => () => {
   const bytes = packPlaces(places, []);
-  const read = async (offset: number, length: number) => bytes.subarray(offset, offset + length);
   const open = async (name: 'towns' | 'places') =>
-    name === 'towns' ? nodeBundledData().open(name) : { name, size: bytes.length, read };
+    name === 'towns' ? nodeBundledData().open(name) : fileOf(name, bytes);
   return { bundledData: { open } };
 };
 

@@ -4,9 +4,8 @@ import { HOME, recordedRoute, START_AT, straightRoute } from '../../dev/stand-in
 import { createWalker, type Walker } from '../../dev/stand-ins/node/walker';
 import { seededRandom } from '../../dev/stand-ins/seededRandom';
 import { shifted } from '../../dev/stand-ins/town/paths';
-import { fileOf } from '../../src/features/file-import/formats/chunks';
 import { uncover } from '../../src/geo/uncover';
-import { readWhole } from '../../src/services/files';
+import { fileOf, readWhole } from '../../src/services/files';
 import { DAY_MS } from '../../src/time/localDate';
 import { checkPromises, type Deed } from './syncPromises';
 

@@ -1,8 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
-import { fileOf } from '../../../src/features/file-import/formats/chunks';
 import { cellX, cellY } from '../../../src/geo/cell';
 import { uncover } from '../../../src/geo/uncover';
-import type { FileSource } from '../../../src/services/files';
+import { fileOf, type FileSource } from '../../../src/services/files';
 import { DAY_MS } from '../../../src/time/localDate';
 import { fitBytes, fogOfWorldTiles, gpxText, tcxText, zipBytes } from '../../stand-ins/sampleFiles';
 import { nearbyPaths, strollPath } from '../../stand-ins/town/demoTown';

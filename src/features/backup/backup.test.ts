@@ -5,7 +5,7 @@ import { createTestWalker, HOME, straightRoute } from '../../../test/support/cre
 import { contentsOf, makeEveryKind } from '../../../test/support/everyKind';
 import { createProWalker } from '../../../test/support/proWalker';
 import { backUp } from '../../../test/support/syncing';
-import { fileOf } from '../file-import/formats/chunks';
+import { fileOf } from '../../services/files';
 import { UnusableBackup } from './backupFile';
 
 async function restore(walker, bytes) {

@@ -8,8 +8,8 @@ import {
 } from '../../../test/support/createTestWalker';
 import { backUp } from '../../../test/support/syncing';
 import { connectHealth } from '../../../test/support/workouts';
+import { fileOf } from '../../services/files';
 import { HOUR_MS, MINUTE_MS } from '../../time/localDate';
-import { fileOf } from '../file-import/formats/chunks';
 
 const route = straightRoute({ lengthM: 150 });
 const written = (w) => w.standIns.healthStore.written.get();

@@ -19,14 +19,6 @@ export function chunksOf(file: FileSource): Chunks {
   };
 }
 
-export function fileOf(name: string, bytes: Uint8Array): FileSource {
-  return {
-    name,
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
-}
-
 export const viewOf = (bytes: Uint8Array) =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
