@@ -14,6 +14,7 @@ import { packSeries, tidySeries } from '../heart-rate/series';
 import type { Towns } from '../towns/towns';
 import type { IncomingWalk, Walk } from '../walks/walk';
 import type { Refusal, WalkStore } from '../walks/walkStore';
+import { MAX_TITLE_LENGTH } from '../walks/walkTitle';
 import { isOnFoot, kindOf, SKIP_REASONS, type OnFoot } from './activity';
 import { withoutCopies } from './copies';
 import type { Recording } from './formats/recording';
@@ -70,7 +71,6 @@ interface FoundTile {
   parts: Spooled[];
 }
 
-const MAX_TITLE = 200;
 const MAX_STEPS = 10_000_000;
 
 export const REFUSALS: Record<Refusal, string> = {
@@ -88,7 +88,7 @@ function idOf({ t, lat, lon }: Fix): string {
 }
 
 const shortened = (title: string) =>
-  [...title.slice(0, 2 * MAX_TITLE)].slice(0, MAX_TITLE).join('');
+  [...title.slice(0, 2 * MAX_TITLE_LENGTH)].slice(0, MAX_TITLE_LENGTH).join('');
 
 function titleOf({ title, exported }: Recording): string | null {
   const text = exported ? exported.title : title?.replace(/\s+/g, ' ');

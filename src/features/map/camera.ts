@@ -2,6 +2,8 @@ import { centreOf, wrapLon, type Bounds, type LatLon } from '../../geo/coordinat
 import { latToY, TILE_POINTS, yToLat, zoomToFit } from '../../geo/mercator';
 import type { MapCamera } from '../../services/mapView';
 
+/** What a map shows while it knows of no better place. */
+export const WORLD: MapCamera = { lat: 30, lon: 10, zoom: 2 };
 const CLOSEST_FIT_ZOOM = 17;
 const MARGIN = 28;
 

@@ -1,6 +1,8 @@
 import { localTime } from '../../time/localDate';
 import type { Walk } from './walk';
 
+export const MAX_TITLE_LENGTH = 200;
+
 /** The user's title, or one from the time of day where the walk started. */
 export function walkTitle(walk: Pick<Walk, 'title' | 'startedAt' | 'utcOffsetMin'>): string {
   if (walk.title) return walk.title;

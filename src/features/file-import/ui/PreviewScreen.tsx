@@ -9,7 +9,7 @@ import { useAction } from '../../../design/useAction';
 import { counted, formatArea, formatCount, formatDate, formatDistance } from '../../../text/format';
 import { localDate } from '../../../time/localDate';
 import { useFeatures, useLive } from '../../../useFeatures';
-import { Thumbnail } from '../../walks/ui/WalkCard';
+import { RouteThumbnail } from '../../walks/ui/RouteThumbnail';
 import { walkTitle } from '../../walks/walkTitle';
 import { tickedAtFirst, type Offer, type Preview } from '../preview';
 import { FailureBanner } from './FailureBanner';
@@ -56,7 +56,7 @@ const OfferRow = memo(function OfferRow({
       : {
           title: walkTitle(offer),
           detail: `${formatDate(localDate(offer.startedAt, offer.utcOffsetMin), 'medium')} · ${formatDistance(offer.distanceM, units)}`,
-          leading: <Thumbnail path={offer.thumbnail} size={PICTURE} />,
+          leading: <RouteThumbnail path={offer.thumbnail} size={PICTURE} />,
         };
   return <Row {...look} checked={ticked} onPress={() => tick([offer], !ticked)} />;
 });

@@ -20,12 +20,10 @@ import { StreetsSwitch } from '../../streets/ui/StreetsSwitch';
 import { useHomeMarkers } from '../../streets/ui/useHomeMarkers';
 import { useStreetLines } from '../../streets/ui/useStreetLines';
 import { useLatestWalk } from '../../walks/ui/queries';
-import type { Sight } from '../camera';
+import { WORLD, type Sight } from '../camera';
 import { FogMap, type FogMapHandle } from './FogMap';
 import { routeLines } from './routeLines';
 import { useWalker } from './useWalker';
-
-const WORLD = { lat: 30, lon: 10, zoom: 2 };
 
 interface Props {
   streetZoom: number;

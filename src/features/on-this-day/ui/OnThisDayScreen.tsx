@@ -1,18 +1,16 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design/Button';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
 import { Empty, Loaded } from '../../../design/States';
 import { Text } from '../../../design/Text';
-import { space, useColors } from '../../../design/theme';
+import { space } from '../../../design/theme';
 import { formatDate, formatTime } from '../../../text/format';
-import { FogMap } from '../../map/ui/FogMap';
-import { routeLines } from '../../map/ui/routeLines';
 import { goToMap } from '../../map/ui/showOnMap';
 import { WalkPhotos } from '../../media/ui/WalkPhotos';
 import { ProGate } from '../../pro/ui/ProGate';
-import { useTownName, useTrack } from '../../walks/ui/queries';
+import { useTownName } from '../../walks/ui/queries';
+import { RouteMap } from '../../walks/ui/RouteMap';
 import { WalkCard } from '../../walks/ui/WalkCard';
 import type { Walk } from '../../walks/walk';
 import { useYearAgo } from './useYearAgo';
@@ -20,28 +18,11 @@ import { useYearAgo } from './useYearAgo';
 /** Each map is a heavy native view, so a day of many walks shows the rest as cards alone. */
 const MOST_MAPS = 3;
 
-function RouteMap({ walk }: { walk: Walk }) {
-  const colors = useColors();
-  const track = useTrack(walk.id).data;
-  const lines = useMemo(() => routeLines(track?.lines ?? [], colors), [track, colors]);
-  return (
-    walk.bounds && (
-      <FogMap
-        label="Route"
-        start={walk.bounds}
-        lines={lines}
-        interactive={false}
-        style={styles.map}
-      />
-    )
-  );
-}
-
 function Memory({ walk, withMap }: { walk: Walk; withMap: boolean }) {
   const facts = [formatTime(walk.startedAt, walk.utcOffsetMin), useTownName(walk)];
   return (
     <Section title={facts.filter(Boolean).join(' · ')}>
-      {withMap && <RouteMap walk={walk} />}
+      {withMap && <RouteMap walk={walk} style={styles.map} />}
       <WalkCard walk={walk} />
       <WalkPhotos walk={walk} />
     </Section>

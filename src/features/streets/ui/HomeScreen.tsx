@@ -9,12 +9,12 @@ import { TOUCH, useColors } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import { centreOf, type LatLon } from '../../../geo/coordinates';
 import { useFeatures } from '../../../useFeatures';
+import { WORLD } from '../../map/camera';
 import { FogMap } from '../../map/ui/FogMap';
 import { HOME_RADIUS_M } from '../streets';
 import { HomePin } from './HomePin';
 import { useHome } from './queries';
 
-const WORLD = { lat: 30, lon: 10, zoom: 2 };
 const NEIGHBOURHOOD_ZOOM = 13.7;
 
 const circleAround = (centre: LatLon): LatLon[] =>

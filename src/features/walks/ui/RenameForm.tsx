@@ -4,14 +4,12 @@ import { TextField } from '../../../design/TextField';
 import { useAction } from '../../../design/useAction';
 import { useFeatures } from '../../../useFeatures';
 import type { Walk } from '../walk';
-import { walkTitle } from '../walkTitle';
-
-const MAX_LENGTH = 200;
+import { MAX_TITLE_LENGTH, walkTitle } from '../walkTitle';
 
 export function RenameForm({ walk, close }: { walk: Walk; close: () => void }) {
   const { walks } = useFeatures();
   const [title, setTitle] = useState(walk.title ?? '');
-  const tooLong = [...title].length > MAX_LENGTH;
+  const tooLong = [...title].length > MAX_TITLE_LENGTH;
   const save = useAction(async () => {
     if (tooLong) return;
     await walks.rename(walk.id, title.trim() || null);
@@ -24,7 +22,7 @@ export function RenameForm({ walk, close }: { walk: Walk; close: () => void }) {
         value={title}
         onChangeText={setTitle}
         placeholder={walkTitle({ ...walk, title: null })}
-        error={tooLong ? `A title holds up to ${MAX_LENGTH} characters.` : null}
+        error={tooLong ? `A title holds up to ${MAX_TITLE_LENGTH} characters.` : null}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from '../../../design/Icon';
 import { Text } from '../../../design/Text';
 import { radius, space, useColors } from '../../../design/theme';
@@ -10,23 +9,7 @@ import { formatDate, formatDistance, formatDuration } from '../../../text/format
 import { useFeatures, useLive } from '../../../useFeatures';
 import type { Walk } from '../walk';
 import { walkTitle } from '../walkTitle';
-
-const THUMBNAIL_SIZE = 76;
-
-/** The route as a path cleared through fog. */
-export function Thumbnail({ path, size = THUMBNAIL_SIZE }: { path: string; size?: number }) {
-  const colors = useColors();
-  return (
-    <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.fog }]}>
-      <Svg width={size} height={size} viewBox="-22 -22 144 144">
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path d={path} stroke={colors.ground} strokeWidth={24} />
-          <Path d={path} stroke={colors.route} strokeWidth={5} />
-        </G>
-      </Svg>
-    </View>
-  );
-}
+import { RouteThumbnail, THUMBNAIL_SIZE } from './RouteThumbnail';
 
 export function BlankWalkCard() {
   const height = THUMBNAIL_SIZE + 2 * space.s;
@@ -41,7 +24,7 @@ export const WalkCard = memo(function WalkCard({ walk }: { walk: Walk }) {
       onPress={() => router.push(`/walk/${walk.id}`)}
       style={[styles.card, { backgroundColor: useColors().card }]}
     >
-      <Thumbnail path={walk.thumbnail} />
+      <RouteThumbnail path={walk.thumbnail} />
       <View style={styles.words}>
         <Text variant="headline" numberOfLines={1}>
           {walkTitle(walk)}
@@ -75,7 +58,6 @@ const styles = StyleSheet.create({
     paddingRight: space.m,
     borderRadius: radius.card,
   },
-  thumbnail: { borderRadius: radius.m },
   words: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
   newGround: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

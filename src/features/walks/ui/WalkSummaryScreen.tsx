@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
 import { Button, IconButton } from '../../../design/Button';
@@ -8,7 +7,7 @@ import { Section } from '../../../design/Section';
 import { Stat, Stats } from '../../../design/Stat';
 import { Empty, Loaded } from '../../../design/States';
 import { Text } from '../../../design/Text';
-import { space, useColors } from '../../../design/theme';
+import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import {
   counted,
@@ -23,8 +22,6 @@ import { useFeatures, useLive } from '../../../useFeatures';
 import { EarnedBadges } from '../../badges/ui/EarnedBadges';
 import { CollectedDiscoveries } from '../../discoveries/ui/CollectedDiscoveries';
 import { HeartRateSection } from '../../heart-rate/ui/HeartRateSection';
-import { FogMap } from '../../map/ui/FogMap';
-import { routeLines } from '../../map/ui/routeLines';
 import { goToMap, showOnMap } from '../../map/ui/showOnMap';
 import { MediaStrip } from '../../media/ui/MediaStrip';
 import { FinishedStreets } from '../../streets/ui/FinishedStreets';
@@ -32,6 +29,7 @@ import { WeatherSection } from '../../weather/ui/WeatherSection';
 import type { Walk } from '../walk';
 import { walkTitle } from '../walkTitle';
 import { useTownName, useTrack, useWalk } from './queries';
+import { RouteMap } from './RouteMap';
 import { WalkActions } from './WalkActions';
 
 const SOURCES = { app: null, watch: 'Apple Watch', imported: 'Imported' };
@@ -59,22 +57,11 @@ function VehicleNote({ walk }: { walk: Walk }) {
 
 function Overview({ walk }: { walk: Walk }) {
   const { units } = useLive(useFeatures().settings);
-  const colors = useColors();
   const paths = useTrack(walk.id).data?.lines;
-  const lines = useMemo(() => routeLines(paths ?? [], colors), [paths, colors]);
   const { bounds } = walk;
   return (
     <Section>
-      {bounds && (
-        <FogMap
-          key={JSON.stringify(bounds)}
-          label="Route"
-          start={bounds}
-          lines={lines}
-          interactive={false}
-          style={styles.map}
-        />
-      )}
+      <RouteMap walk={walk} style={styles.map} />
       <View style={styles.figures}>
         <Stats>
           <Stat label="Distance" value={formatDistance(walk.distanceM, units)} />

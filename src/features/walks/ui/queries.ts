@@ -48,5 +48,5 @@ export function useTownName({ regionKey }: Walk) {
   const { towns } = useFeatures();
   const read = async () =>
     regionKey === null ? null : ((await towns.get(regionKey))?.name ?? null);
-  return useStored({ key: ['town name', regionKey], topics: ['towns'], read }).data;
+  return useStored({ key: ['town name', regionKey], topics: [], read }).data;
 }
