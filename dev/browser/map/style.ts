@@ -1,5 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification, SourceSpecification } from 'maplibre-gl';
 import type { Palette } from '../../../src/design/palette';
+import { OPEN_FREE_MAP } from '../../../src/device/tiles/httpTileSource';
 import { TOWN_BOUNDS, TOWN_MIN_ZOOM, TOWN_TILES } from '../../stand-ins/town/extent';
 
 // MapLibre's tiles are 512 points wide, so each zoom here is one less than the app's.
@@ -11,7 +12,7 @@ const MAJOR = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
 
 /** Both sources follow the OpenMapTiles schema, so the same layers draw either. */
 export function baseSource(online: boolean): SourceSpecification {
-  if (online) return { type: 'vector', url: 'https://tiles.openfreemap.org/planet' };
+  if (online) return { type: 'vector', url: OPEN_FREE_MAP };
   const { west, south, east, north } = TOWN_BOUNDS;
   return {
     type: 'vector',

@@ -3,7 +3,6 @@ import { dateIn, DAY_MS, MINUTE_MS } from '../../../src/time/localDate';
 import type { Plan } from '../../stand-ins/entitlements';
 import { HOME, nearbyPaths, strollPath } from '../../stand-ins/town/demoTown';
 import { shifted } from '../../stand-ins/town/paths';
-import { browserBundledData } from '../bundledData';
 import { Button, Buttons, Choice, Note, Toggle } from '../panel/controls';
 import { addPastWalk } from '../simulator/outings';
 import type { Phone } from '../simulator/phone';
@@ -21,10 +20,6 @@ const TURNS = [
   [180, 'Back'],
   [270, 'Left'],
 ] as const;
-
-export function proServices(_phone: Phone) {
-  return { bundledData: browserBundledData };
-}
 
 function Subscription() {
   const { services, features, clock, whileAway } = useSimulator();

@@ -1,12 +1,13 @@
+import { browserBundledData } from '../bundledData';
 import { ScenarioList } from '../panel/ScenarioList';
 import type { Phone } from '../simulator/phone';
 import type { PanelSection, Subject } from '../simulator/subject';
-import { dailySubject } from './daily';
 import { deviceSubject } from './device';
 import { filesServices, filesSubject } from './files';
+import { healthSubject } from './health';
 import { mediaServices, mediaSubject } from './media';
 import { outboxServices, outboxSubject } from './outbox';
-import { proServices, proSubject } from './pro';
+import { proSubject } from './pro';
 import { streetsServices, streetsSubject } from './streets';
 import { syncServices, syncSubject } from './sync';
 import { walkingSubject } from './walking';
@@ -21,7 +22,7 @@ export function browserServices(phone: Phone) {
     ...phone.standIns,
     ...outboxServices(phone),
     ...mediaServices(phone),
-    ...proServices(phone),
+    bundledData: browserBundledData,
     ...filesServices(phone),
     ...syncServices(phone),
     ...streetsServices(phone),
@@ -32,7 +33,7 @@ export const subjects: Subject[] = [
   walkingSubject,
   deviceSubject,
   proSubject,
-  dailySubject,
+  healthSubject,
   mediaSubject,
   wristSubject,
   syncSubject,

@@ -161,7 +161,7 @@ const scenarios: Scenario[] = [
   },
 ];
 
-export const dailySubject: Subject = {
+export const healthSubject: Subject = {
   sections: [
     { tab: 'Services', title: 'Apple Health', Controls: AppleHealth },
     { tab: 'Services', title: 'Weather service', Controls: Weather },
