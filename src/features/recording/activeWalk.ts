@@ -2,6 +2,10 @@ import type { Fix, TimeRange } from '../../geo/route';
 import { lengthMs } from '../../time/ranges';
 import type { WalkSource } from '../walks/walk';
 
+export const SHORTEST_WALK_M = 50;
+const SHORTEST_WALK_S = 60;
+const NO_SIGNAL_AFTER_S = 300;
+
 export interface ActiveWalk {
   id: string;
   state: 'recording' | 'paused';
@@ -37,6 +41,6 @@ export function shortness(walk: {
   distanceM: number;
   durationS: number;
 }): 'too-short' | 'no-signal' | null {
-  if (walk.durationS >= 60 && walk.distanceM >= 50) return null;
-  return walk.durationS > 300 ? 'no-signal' : 'too-short';
+  if (walk.durationS >= SHORTEST_WALK_S && walk.distanceM >= SHORTEST_WALK_M) return null;
+  return walk.durationS > NO_SIGNAL_AFTER_S ? 'no-signal' : 'too-short';
 }

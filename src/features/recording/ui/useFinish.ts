@@ -2,7 +2,7 @@ import { ask } from '../../../design/overlays';
 import { useAction } from '../../../design/useAction';
 import { formatDistance, formatDuration } from '../../../text/format';
 import { useFeatures } from '../../../useFeatures';
-import { durationS, shortness } from '../activeWalk';
+import { durationS, SHORTEST_WALK_M, shortness } from '../activeWalk';
 
 const DISCARD = { value: 'discard', label: 'Discard', look: 'danger' } as const;
 const KEEP_WALKING = 'Keep walking';
@@ -24,7 +24,7 @@ export function useFinish() {
   }
 
   function askAboutShortWalk(reason: NonNullable<ReturnType<typeof shortness>>) {
-    const least = formatDistance(50, settings.get().units);
+    const least = formatDistance(SHORTEST_WALK_M, settings.get().units);
     return reason === 'too-short'
       ? ask({
           title: 'Discard this short walk?',
