@@ -113,7 +113,7 @@ export const mediaSubject: Subject = {
       id: 'media',
       check: 10,
       title: 'Media on the map',
-      next: 'Yesterday’s walk took a geotagged photo, and its pin is on the Map. Open the walk and tap Share. The Outbox then holds the route image and the photo.',
+      next: 'Yesterday’s walk took a geotagged photo, and its pin is on the Map. Open the walk under Walks, tap the share button, then Share walk. The Outbox then holds the route image and the photo.',
       before: ({ standIns }) => standIns.photoLibrary.permission.set('granted'),
       async after(simulator) {
         const walk = await addPastWalk(simulator, strollPath(), { title: 'Round the old town' });
