@@ -1,4 +1,3 @@
-import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../../design/Icon';
 import type { IconName } from '../../../design/iconPaths';
 import { withAlpha } from '../../../design/palette';
