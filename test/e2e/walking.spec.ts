@@ -36,6 +36,10 @@ test('Acceptance 2: a 500 m walk is new ground, and its fog returns when it is d
 
   await app.getByRole('button', { name: 'Show on map' }).click();
   await expect(app.getByText(/^Explored 0\.[1-9]%/)).toBeVisible();
+  await expect(
+    app.getByRole('button', { name: /^Today’s steps and distance: [1-9]/ }),
+  ).toBeVisible();
+  await expectAccessible(page);
   await expect.poll(() => clearedPercent(page)).toBeGreaterThan(1);
 
   await app.getByRole('tab', { name: 'Walks' }).click();

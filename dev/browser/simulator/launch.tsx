@@ -34,6 +34,7 @@ export async function launch() {
   paintPage();
   const phone = createPhone();
   if (settled) phone.standIns.location.permission.set('granted');
+  if (settled && scenario.check) phone.standIns.pedometer.permission.set('granted');
   await scenario?.before?.(phone);
 
   const services = browserServices(phone);

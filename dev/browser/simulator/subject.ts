@@ -14,7 +14,7 @@ export interface PanelSection {
 /** A starting state, for the panel and for Playwright. Each begins with all storage erased. */
 export interface Scenario {
   id: string;
-  /** The number of the acceptance check that starts here. */
+  /** The number of the acceptance check that starts here. A check also has motion allowed. */
   check?: number;
   title: string;
   /** What to do next, and what should then happen. */

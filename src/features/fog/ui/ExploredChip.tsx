@@ -15,9 +15,10 @@ import { formatPercent, placeName } from './exploredWords';
 const TOWN_ZOOM = 8;
 
 function progress({ percent, clearedM2 }: ExploredTown, units: Units) {
-  if (percent === null)
-    return clearedM2 > 0 ? `Explored ${formatArea(clearedM2, units)}` : 'Not explored yet';
-  return `Explored ${formatPercent(percent)}${clearedM2 > 0 ? ` · ${formatArea(clearedM2, units)}` : ''}`;
+  // On a small phone the line breaks, and the figure must keep its unit.
+  const area = formatArea(clearedM2, units).replaceAll(' ', '\u00a0');
+  if (percent === null) return clearedM2 > 0 ? `Explored ${area}` : 'Not explored yet';
+  return `Explored ${formatPercent(percent)}${clearedM2 > 0 ? ` · ${area}` : ''}`;
 }
 
 export function ExploredChip({ viewport }: { viewport: Viewport }) {
