@@ -83,7 +83,7 @@ test('the panel places the walker, plays a GPX file, switches to the online map 
   await coordinates.press('Enter');
   await expect(app.getByRole('button', { name: /^Paris/ })).toBeVisible();
 
-  await expect(app.getByText('The map is blank here')).toBeVisible();
+  await expect(app.getByText('Only Neubrandenburg is built in')).toBeVisible();
   expect(asked).toEqual([]);
   await app.getByRole('button', { name: 'Use the online map' }).click();
   await expect(app.getByRole('link', { name: 'OpenFreeMap' })).toBeVisible();

@@ -75,7 +75,7 @@ function WhyBlank({ bottom }: { bottom: number }) {
   return (
     <div className="map-blank" role="note" style={{ bottom }}>
       <Close label="Hide this note" onPress={() => setRead(true)} />
-      The map is blank here: the simulator holds only {TOWN_NAME}
+      Only {TOWN_NAME} is built in
       {wanted ? ', and airplane mode is on.' : '.'}
       {!wanted && <Button label="Use the online map" onPress={() => onlineMap.set(true)} />}
     </div>

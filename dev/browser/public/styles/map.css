@@ -46,10 +46,10 @@
   inset: auto 0 0;
   display: grid;
   justify-items: center;
-  gap: 8px;
-  width: min(196px, 100% - 182px);
-  margin: 0 auto 36px;
-  padding: 10px 26px;
+  width: min(260px, 100% - 124px);
+  margin: 0 auto 26px;
+  padding: 5px 30px 2px 10px;
+  box-sizing: border-box;
   border: 1px dashed var(--secondary);
   border-radius: 18px;
   background: var(--card);
@@ -60,7 +60,10 @@
     cursor: pointer;
   }
   .button {
-    margin-inline: -16px;
+    min-height: 24px;
+    padding: 0;
+    background: none;
+    color: var(--accent);
   }
   .close {
     position: absolute;

@@ -50,9 +50,29 @@ function Status({ walk }: { walk: ActiveWalk }) {
   );
 }
 
-export function WalkControls({ walk }: { walk: ActiveWalk }) {
-  const { recorder, settings, haptics } = useFeatures();
+/** Two by two, or three and two with a heart rate, so that none is alone on its line. */
+function Figures({ walk }: { walk: ActiveWalk }) {
+  const { settings, watch } = useFeatures();
   const { units } = useLive(settings);
+  const column = { minWidth: useShown(watch.bpm) === null ? '50%' : '33.3%' } as const;
+  return (
+    <Stats>
+      <View style={column}>
+        <Stopwatch walk={walk} />
+      </View>
+      <View style={column}>
+        <Stat label="Distance" value={formatDistance(walk.distanceM, units)} />
+      </View>
+      <View style={column}>
+        <Stat label="New cells" value={formatCount(walk.newCells)} />
+      </View>
+      <LiveBodyStats />
+    </Stats>
+  );
+}
+
+export function WalkControls({ walk }: { walk: ActiveWalk }) {
+  const { recorder, haptics } = useFeatures();
   const paused = walk.state === 'paused';
   const finish = useFinish();
   const toggle = useAction(() => {
@@ -65,12 +85,7 @@ export function WalkControls({ walk }: { walk: ActiveWalk }) {
       style={[styles.card, { marginBottom: Math.max(useSafeAreaInsets().bottom, space.s) }]}
     >
       <Status walk={walk} />
-      <Stats>
-        <Stopwatch walk={walk} />
-        <Stat label="Distance" value={formatDistance(walk.distanceM, units)} />
-        <Stat label="New cells" value={formatCount(walk.newCells)} />
-        <LiveBodyStats />
-      </Stats>
+      <Figures walk={walk} />
       <View style={styles.row}>
         <Button
           label={paused ? 'Resume' : 'Pause'}
