@@ -8,14 +8,14 @@ export function Stat({ label, value }: { label: string; value: string }) {
   const [figure, unit] = value.split(/( \D+)$/);
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
-      <Text variant="figure">
-        {figure}
+      <View style={styles.value}>
+        <Text variant="figure">{figure}</Text>
         {!!unit && (
           <Text variant="figure" style={styles.unit}>
             {unit}
           </Text>
         )}
-      </Text>
+      </View>
       <Text variant="footnote" color="secondary">
         {label}
       </Text>
@@ -31,5 +31,6 @@ export function Stats({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m },
   stat: { minWidth: '33.3%', paddingRight: space.s },
-  unit: { fontSize: 14 },
+  value: { flexDirection: 'row', alignItems: 'baseline' },
+  unit: { fontSize: 14, lineHeight: 18 },
 });

@@ -3,7 +3,8 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../design/Banner';
 import { Button } from '../../../design/Button';
-import { floating, space } from '../../../design/theme';
+import { Glass } from '../../../design/Glass';
+import { space } from '../../../design/theme';
 import { useAction } from '../../../design/useAction';
 import type { JobState } from '../../../live/job';
 import { createLive } from '../../../live/live';
@@ -94,7 +95,11 @@ export function MapScreen() {
           )}
         </>
       )}
-      bottom={<WalkButton active={active} />}
+      bottom={
+        <Glass corner={29} style={styles.dock}>
+          <WalkButton active={active} />
+        </Glass>
+      }
     />
   );
 }
@@ -108,5 +113,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   explored: { flexShrink: 1 },
-  start: { ...floating, alignSelf: 'center', minWidth: 220, minHeight: 58, marginBottom: space.l },
+  dock: { alignSelf: 'center', marginBottom: space.l },
+  start: { minWidth: 220, minHeight: 58 },
 });

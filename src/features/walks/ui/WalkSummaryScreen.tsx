@@ -126,11 +126,11 @@ function Summary({ walk }: { walk: Walk }) {
       <Overview walk={walk} />
       {walk.vehicleM > 0 && <VehicleNote walk={walk} />}
       <EarnedBadges walk={walk} />
+      <MediaStrip walk={walk} />
       <CollectedDiscoveries walk={walk} />
       <FinishedStreets walk={walk} />
       <WeatherSection walk={walk} />
       <HeartRateSection walk={walk} />
-      <MediaStrip walk={walk} />
       <WalkActions walk={walk} />
     </>
   );
