@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { JobProgress } from '../../../design/Progress';
 import { Screen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
@@ -22,7 +23,8 @@ function Progress({ label }: { label: string }) {
 }
 
 export function ImportScreen() {
-  const stage = useLive(useFeatures().fileImport.stage);
+  // Deferred, so that React builds each stage's screen in slices.
+  const stage = useDeferredValue(useLive(useFeatures().fileImport.stage));
   if (stage.name === 'idle') return <ChooseScreen />;
   if (stage.name === 'preview') return <PreviewScreen preview={stage.preview} />;
   if (stage.name === 'saved') return <OutcomeScreen outcome={stage.outcome} />;

@@ -1,12 +1,4 @@
-import {
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../design/Button';
@@ -21,7 +13,8 @@ import { useHomeMarkers } from '../../streets/ui/useHomeMarkers';
 import { useStreetLines } from '../../streets/ui/useStreetLines';
 import { useLatestWalk } from '../../walks/ui/queries';
 import { WORLD, type Sight } from '../camera';
-import { FogMap, type FogMapHandle } from './FogMap';
+import type { FogMapHandle } from './FogMap';
+import { PinnedMap } from './PinnedMap';
 import { routeLines } from './routeLines';
 import { useWalker } from './useWalker';
 
@@ -65,16 +58,15 @@ export function WalkingMap({ streetZoom, route, sight, top, tools, bottom }: Pro
   const places = useDiscoveryMarkers(viewport);
   const spots = useSpotMarkers(viewport);
   const photos = useMediaMarkers(viewport);
-  // The fog comes first. Pins and chips follow in slices, between which React gives up the thread.
-  const pins = useDeferredValue(
-    useMemo(() => [...home, ...places, ...spots, ...photos], [home, places, spots, photos]),
+  const pins = useMemo(
+    () => [...home, ...places, ...spots, ...photos],
+    [home, places, spots, photos],
   );
-  const markers = useMemo(() => [...pins, ...walker], [pins, walker]);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.fog }]}>
       {(position || !latest.isPending) && (
-        <FogMap
+        <PinnedMap
           ref={map}
           label="Map"
           style={StyleSheet.absoluteFill}
@@ -83,7 +75,9 @@ export function WalkingMap({ streetZoom, route, sight, top, tools, bottom }: Pro
           }
           covered={{ top: topInset + TOUCH, bottom: bottomHeight }}
           lines={lines}
-          markers={markers}
+          pins={pins}
+          walker={walker}
+          // The fog comes first. Pins and chips follow in a render of their own.
           onViewport={(next) => startTransition(() => setViewport(next))}
           onDrag={() => setFollowing(false)}
         />

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../design/Text';
 import { radius, useColors } from '../../../design/theme';
@@ -10,9 +10,6 @@ import { gatherPins, type Pin } from '../pins';
 import { viewItem, viewPin } from './openViewer';
 import { useCanSeePhotos } from './queries';
 import { kindNames, Thumbnail } from './Thumbnail';
-
-const PINS_AT_ONCE = 3;
-const BATCH_GAP_MS = 30;
 
 interface PinProps {
   pin: Pin;
@@ -55,23 +52,6 @@ function markerOf(pin: Pin, onPress: () => void): MapMarker {
   };
 }
 
-/** A screenful of new pins would hold up the map for several frames, so they come a few at a time. */
-function useGradually(wanted: readonly MapMarker[]) {
-  const [shown, setShown] = useState<readonly MapMarker[]>([]);
-  useEffect(() => {
-    if (shown === wanted || shown.length + wanted.length === 0) return;
-    const mounted = new Set(shown.map(({ id }) => id));
-    let room = PINS_AT_ONCE;
-    const next = wanted.filter(({ id }) => mounted.has(id) || room-- > 0);
-    const timer = setTimeout(
-      () => setShown(next.length < wanted.length ? next : wanted),
-      BATCH_GAP_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [shown, wanted]);
-  return shown;
-}
-
 export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[] {
   const { media, fog } = useFeatures();
   const enabled = useCanSeePhotos() && viewport !== null;
@@ -91,7 +71,7 @@ export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[]
   }).data;
 
   const zoom = fresh?.length ? viewport?.zoom : undefined;
-  const wanted = useMemo(() => {
+  return useMemo(() => {
     if (!enabled) return [];
     const heaps = (fresh ?? []).map((cover) => ({ cover, count: 1 }));
     const markers = [
@@ -101,7 +81,6 @@ export function useMediaMarkers(viewport: Viewport | null): readonly MapMarker[]
     // For a moment after Finish, both lists hold the walk's items.
     return [...new Map(markers.map((marker) => [marker.id, marker])).values()];
   }, [enabled, stored, fresh, zoom]);
-  return useGradually(wanted);
 }
 
 const styles = StyleSheet.create({
