@@ -3,7 +3,8 @@ import { formatBytes, LIMITS } from '../limits';
 import { Unreadable } from './unreadable';
 
 /** Small enough that a phone's interpreter parses one within a frame or two. */
-export const CHUNK_BYTES = 64 * 1024;
+export const CHUNK_BYTES = 16 * 1024;
+const READ_BYTES = 64 * 1024;
 const HEAD_BYTES = 1024;
 
 /** Gives a file's next piece, which is never empty, or null at its end. */
@@ -11,12 +12,12 @@ export type Chunks = () => Promise<Uint8Array | null>;
 
 export function chunksOf(file: FileSource): Chunks {
   let offset = 0;
-  return async () => {
+  return sliced(async () => {
     if (offset >= file.size) return null;
-    const chunk = await file.read(offset, CHUNK_BYTES);
-    offset += CHUNK_BYTES;
+    const chunk = await file.read(offset, READ_BYTES);
+    offset += READ_BYTES;
     return chunk.length > 0 ? chunk : null;
-  };
+  }, CHUNK_BYTES);
 }
 
 export const viewOf = (bytes: Uint8Array) =>

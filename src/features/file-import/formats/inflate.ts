@@ -5,7 +5,7 @@ import { CHUNK_BYTES, joined, sliced, viewOf, watched, type Chunks } from './chu
 import { damaged, truncated, Unreadable } from './unreadable';
 
 /** fflate unpacks all that it is given at once, and that can grow a thousandfold. */
-const PACKED_STEP_BYTES = 8 * 1024;
+const PACKED_STEP_BYTES = 4 * 1024;
 const GZIP_TRAILER_BYTES = 8;
 
 export function checkPacking(packedBytes: number, unpackedBytes: number) {
