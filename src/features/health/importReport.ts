@@ -18,7 +18,7 @@ const SKIP_REASONS: Record<Exclude<Outcome, 'imported'>, string> = {
 };
 
 export const HOW_TO_ALLOW =
-  'In the Health app, tap your picture, then Apps, then Walk Tracking Map, and turn everything on.';
+  'In the Health app, tap your picture, then Apps, then Walk Map, and turn everything on.';
 
 export const isNews = ({ requested, counts }: ImportReport) =>
   requested || !!counts.imported || !!counts.unreadable;
