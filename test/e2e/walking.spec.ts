@@ -169,19 +169,7 @@ test('Walks filters by period and follows the units, and the towns list flies to
   await expect(walks).toHaveText([/old town.*\d km/, /park/, /ramparts/, /Helsinki/]);
   await expectAccessible(page);
 
-  const [today, ...dates] = await sim.run(async ({ clock, features }) => [
-    new Date(clock.now()).toLocaleDateString('sv'),
-    ...(await features.walks.list()).map((walk) => walk.localDate),
-  ]);
-  const sharing = (length: number) =>
-    dates.filter((date) => date.startsWith(today.slice(0, length))).length;
-  const isMonday = new Date(today).getUTCDay() === 1;
-  for (const [name, count] of Object.entries({
-    Week: isMonday ? 0 : 1,
-    Month: sharing(7),
-    Year: sharing(4),
-    All: 4,
-  })) {
+  for (const [name, count] of Object.entries({ Week: 1, Month: 2, Year: 3, All: 4 })) {
     await app.getByRole('radio', { name }).click();
     await expect(walks).toHaveCount(count);
   }

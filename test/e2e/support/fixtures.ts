@@ -10,7 +10,17 @@ interface Fixtures {
   expectedErrors: RegExp[];
 }
 
+/** A Wednesday morning, so that no walk crosses midnight or a month's end, whenever the tests run. */
+const START_AT = Date.parse('2027-02-17T09:00Z');
+
 export const test = base.extend<Fixtures>({
+  context: async ({ context }, use) => {
+    await context.addInitScript((aheadMs) => {
+      const realNow = Date.now;
+      Date.now = () => realNow() + aheadMs;
+    }, START_AT - Date.now());
+    await use(context);
+  },
   app: ({ page }, use) => use(page.locator('#root')),
   sim: ({ page }, use) => use(driveSimulator(page)),
   expectedErrors: [
